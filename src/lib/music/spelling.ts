@@ -1,0 +1,73 @@
+import {
+  chroma,
+  fromMidi,
+  fromMidiSharps,
+  pitchClass as letterOf,
+  simplify,
+  transpose,
+} from "@tonaljs/note";
+import { cyclic } from "../list";
+import type { Chord } from "./chord";
+import { COURSES, type Instrument, openPitch } from "./instrument";
+import { type Key, signatureOf, TONICS } from "./key";
+import type { PitchClass, Semitones } from "./pitch";
+import { pitchClass } from "./pitch";
+import { CHORD_TYPES, hasIntervals, type Quality } from "./quality";
+
+export interface SpelledNote {
+  readonly pitch: PitchClass;
+  readonly name: string;
+}
+
+function engrave(note: string): string {
+  return note.replace(/#/g, "♯").replace(/b/g, "♭");
+}
+
+/** A chord's root in tonal's notation, as a chart in this key would write it. */
+export function spellRoot({ root, quality }: Chord, key: Key): string {
+  const { scale, alteration } = signatureOf(key);
+  const flatSeventh = transpose(cyclic(scale, 0), "7m");
+  return (
+    [...scale, flatSeventh].find((note) => chroma(note) === root) ??
+    spellOutsider(root, quality, alteration)
+  );
+}
+
+function spellOutsider(root: PitchClass, quality: Quality, alteration: number): string {
+  // A diminished chord leads up to the next note, so its root is a sharp.
+  if (hasIntervals(quality, "3m", "5d")) return letterOf(fromMidiSharps(root));
+  if (alteration < 0) return letterOf(fromMidi(root));
+  return cyclic(TONICS[hasIntervals(quality, "3m") ? "minor" : "major"], root);
+}
+
+export function chordName(chord: Chord, key: Key): string {
+  return engrave(spellRoot(chord, key)) + CHORD_TYPES[chord.quality].suffix;
+}
+
+/** A note on its own, outside any chord. */
+export function noteName(pitch: Semitones, key: Key): string {
+  return engrave(spellRoot({ root: pitchClass(pitch), quality: "m" }, key));
+}
+
+/** A chord's tones from the root up. Double accidentals are written as the note a player finds. */
+export function chordNotes(chord: Chord, key: Key): SpelledNote[] {
+  const root = spellRoot(chord, key);
+  return CHORD_TYPES[chord.quality].intervals.map((interval) => {
+    const note = transpose(root, interval);
+    return { pitch: chroma(note), name: engrave(note.length > 2 ? simplify(note) : note) };
+  });
+}
+
+export function tonicName({ tonic, mode }: Key): string {
+  return engrave(cyclic(TONICS[mode], tonic));
+}
+
+/** "G" or "F♯m". */
+export function keySymbol(key: Key): string {
+  return tonicName(key) + (key.mode === "minor" ? "m" : "");
+}
+
+/** The open courses, as in "D G B E B". */
+export function tuningName(instrument: Instrument): string {
+  return COURSES.map((course) => letterOf(fromMidi(openPitch(instrument, course)))).join(" ");
+}
