@@ -1,0 +1,4 @@
+import { writeRows } from "../writeRows";
+import { presetRows } from "./rows";
+
+writeRows("src/data/patterns.json", presetRows());

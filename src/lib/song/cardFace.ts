@@ -1,0 +1,65 @@
+import { type Chord, transposeChord, voices } from "../music/chord";
+import { type Degree, degreeOf } from "../music/degree";
+import { sameFrets, slide, soundingSet } from "../music/frets";
+import { pitchClass, pitchesIn } from "../music/pitch";
+import { type Shape, shapeShift, soundingChord } from "../music/shape";
+import { chordName, noteName } from "../music/spelling";
+import type { ChordCard, Song } from "./song";
+import { wantedNotes } from "./voicing";
+
+/**
+ * How a card relates to the user's shape that it came from: played as saved; shifted by a capo,
+ * the instrument or a slide; replaced by a built-in grip; or stuck where it could not follow.
+ */
+export type Fit = "exact" | "shifted" | "replaced" | "stuck";
+
+/** What is printed on a chord card. It always describes what the card really sounds. */
+export interface CardFace {
+  readonly title: string;
+  readonly degree: Degree | null;
+  /** Under a capo, the chord that the grip gives without one. */
+  readonly gripName: string | null;
+  readonly own: { readonly shape: Shape; readonly fit: Fit } | null;
+}
+
+type Context = Pick<Song, "key" | "setup">;
+
+function fitOf(card: ChordCard, shape: Shape, { setup }: Context): Fit {
+  const notes = soundingSet(card.frets, setup);
+  if (notes === wantedNotes(shape, card.origin?.shift ?? 0)) {
+    const asDrawn = sameFrets(card.frets, shape.frets);
+    if (asDrawn && shapeShift(shape, setup) === 0 && card.origin?.shift === 0) return "exact";
+    if (isSlideOf(card, shape)) return "shifted";
+  }
+  return card.chord && voices(notes, card.chord) ? "replaced" : "stuck";
+}
+
+function isSlideOf(card: ChordCard, shape: Shape): boolean {
+  const by = Math.max(...card.frets) - Math.max(...shape.frets);
+  const slid = slide(shape.frets, by);
+  return slid !== null && sameFrets(slid, card.frets);
+}
+
+function soundName(card: ChordCard, chord: Chord | null, { key, setup }: Context): string {
+  if (chord) return chordName(chord, key);
+  return pitchesIn(soundingSet(card.frets, setup))
+    .map((pitch) => noteName(pitch, key))
+    .join(" ");
+}
+
+export function cardFace(card: ChordCard, song: Context, userShapes: readonly Shape[]): CardFace {
+  const { key, setup } = song;
+  const shape = card.origin && userShapes.find(({ id }) => id === card.origin?.shapeId);
+  const own = shape ? { shape, fit: fitOf(card, shape, song) } : null;
+  const chord = own?.fit === "stuck" ? soundingChord(own.shape, setup) : card.chord;
+  const soundsAsSaved =
+    own?.fit === "exact" || (own?.fit === "stuck" && shapeShift(own.shape, setup) === 0);
+  const gripKey = { ...key, tonic: pitchClass(key.tonic - setup.capo) };
+  return {
+    title: soundsAsSaved ? own.shape.name : soundName(card, chord, song),
+    degree: chord && degreeOf(chord, key),
+    gripName:
+      chord && setup.capo > 0 ? chordName(transposeChord(chord, -setup.capo), gripKey) : null,
+    own,
+  };
+}

@@ -1,0 +1,62 @@
+import { LIMITS } from "../limits";
+import { nextId } from "../list";
+import { Refusal } from "../refusal";
+import { barTicks, type Ticks } from "../rhythm/meter";
+import { type PatternRef, refOf } from "../rhythm/pattern";
+import type { CardId, ChordEvent, PatternEvent, Song, Span } from "./song";
+import { endOf, inTimeOrder, within } from "./timeline";
+
+/** Silences a span. Chords that cross its edges are trimmed, and one that surrounds it is split. */
+export function clearChords(song: Song, span: Span): Song {
+  const before = within(song.chordLane, 0, span.start);
+  const after = within(song.chordLane, endOf(span), Infinity).map((event) =>
+    event.id === before.at(-1)?.id ? { ...event, id: nextId(song.chordLane) } : event,
+  );
+  return { ...song, chordLane: [...before, ...after] };
+}
+
+/** Adds bars until the song reaches the tick. */
+export function growTo(song: Song, tick: Ticks): Song {
+  const bars = Math.ceil(tick / barTicks(song.meter));
+  if (bars > LIMITS.bars.max) throw new Refusal("songFull");
+  return bars > song.bars ? { ...song, bars } : song;
+}
+
+function writeChord(song: Song, cardId: CardId, { start, length }: Span): Song {
+  const cleared = clearChords(growTo(song, start + length), { start, length });
+  const event: ChordEvent = { id: nextId(cleared.chordLane), cardId, start, length };
+  return { ...cleared, chordLane: inTimeOrder([...cleared.chordLane, event]) };
+}
+
+/** Writes a chord over whatever was there. A song's first chord brings the active pattern along. */
+export function placeChord(song: Song, cardId: CardId, span: Span): Song {
+  const placed = writeChord(song, cardId, span);
+  return isSequenceEmpty(song) ? placePattern(placed, song.activePattern, 0) : placed;
+}
+
+export function removeChord(song: Song, id: number): Song {
+  return { ...song, chordLane: song.chordLane.filter((event) => event.id !== id) };
+}
+
+/** Moves or resizes a chord. */
+export function reshapeChord(song: Song, event: ChordEvent, span: Span): Song {
+  return writeChord(removeChord(song, event.id), event.cardId, span);
+}
+
+export function placePattern(song: Song, pattern: PatternRef, start: Ticks): Song {
+  const others = song.patternLane.filter((event) => event.start !== start);
+  const event: PatternEvent = { id: nextId(others), start, pattern: refOf(pattern) };
+  return { ...growTo(song, start + 1), patternLane: inTimeOrder([...others, event]) };
+}
+
+export function removePatternEvent(song: Song, id: number): Song {
+  return { ...song, patternLane: song.patternLane.filter((event) => event.id !== id) };
+}
+
+export function movePatternEvent(song: Song, event: PatternEvent, start: Ticks): Song {
+  return placePattern(removePatternEvent(song, event.id), event.pattern, start);
+}
+
+export function isSequenceEmpty(song: Song): boolean {
+  return song.chordLane.length === 0 && song.patternLane.length === 0;
+}

@@ -1,0 +1,48 @@
+import { LIMITS } from "../limits";
+import { Refusal } from "../refusal";
+import {
+  DEFAULT_PATTERN,
+  type Pattern,
+  type PatternRef,
+  refOf,
+  samePattern,
+} from "../rhythm/pattern";
+import { isSequenceEmpty } from "./sequence";
+import type { Song } from "./song";
+
+/** Until something is sequenced, the song takes the meter of its pattern. */
+export function choosePattern(song: Song, pattern: Pattern): Song {
+  const meter = isSequenceEmpty(song) ? pattern.meter : song.meter;
+  return { ...song, activePattern: refOf(pattern), meter };
+}
+
+export function hasSlot(song: Pick<Song, "focusSlots">, pattern: PatternRef): boolean {
+  return song.focusSlots.some((slot) => samePattern(slot, pattern));
+}
+
+function withoutSlot(song: Song, pattern: PatternRef): Song {
+  return { ...song, focusSlots: song.focusSlots.filter((slot) => !samePattern(slot, pattern)) };
+}
+
+export function toggleSlot(song: Song, pattern: PatternRef): Song {
+  if (hasSlot(song, pattern)) return withoutSlot(song, pattern);
+  if (song.focusSlots.length >= LIMITS.focusSlots) throw new Refusal("slotsFull");
+  return { ...song, focusSlots: [...song.focusSlots, refOf(pattern)] };
+}
+
+export function usesPattern(song: Song, pattern: PatternRef): boolean {
+  const sequenced = song.patternLane.map((event) => event.pattern);
+  return [song.activePattern, ...song.focusSlots, ...sequenced].some((ref) =>
+    samePattern(ref, pattern),
+  );
+}
+
+/** In the sequence, the pattern before it plays on. */
+export function forgetPattern(song: Song, pattern: PatternRef): Song {
+  if (!usesPattern(song, pattern)) return song;
+  return {
+    ...withoutSlot(song, pattern),
+    activePattern: samePattern(song.activePattern, pattern) ? DEFAULT_PATTERN : song.activePattern,
+    patternLane: song.patternLane.filter((event) => !samePattern(event.pattern, pattern)),
+  };
+}

@@ -1,0 +1,52 @@
+import { barTicks, type Ticks } from "../rhythm/meter";
+import type { BarRange, ChordEvent, PatternEvent, Song, Span } from "./song";
+
+type Length = Pick<Song, "bars" | "meter">;
+
+export function endOf({ start, length }: Span): Ticks {
+  return start + length;
+}
+
+export function songTicks({ bars, meter }: Length): Ticks {
+  return bars * barTicks(meter);
+}
+
+export function wholeSong({ bars }: Pick<Song, "bars">): BarRange {
+  return { start: 0, end: bars };
+}
+
+/** The loop as it plays. A stored loop may reach past a song that was shortened. */
+export function loopOf(song: Pick<Song, "bars" | "loop">): BarRange {
+  if (!song.loop) return wholeSong(song);
+  const end = Math.min(song.loop.end, song.bars);
+  return { start: Math.min(song.loop.start, end - 1), end };
+}
+
+/** The part of each span that lies between two ticks. */
+export function within<T extends Span>(spans: readonly T[], from: Ticks, to: Ticks): T[] {
+  return spans
+    .filter((span) => Math.max(span.start, from) < Math.min(endOf(span), to))
+    .map((span) => {
+      if (span.start >= from && endOf(span) <= to) return span;
+      const start = Math.max(span.start, from);
+      return { ...span, start, length: Math.min(endOf(span), to) - start };
+    });
+}
+
+export function visibleChords(song: Length & Pick<Song, "chordLane">): ChordEvent[] {
+  return within(song.chordLane, 0, songTicks(song));
+}
+
+/** Each pattern event with how long it lasts: until the next one, or the end of the song. */
+export function patternSpans(song: Length & Pick<Song, "patternLane">): (PatternEvent & Span)[] {
+  const end = songTicks(song);
+  const spans = song.patternLane.map((event, index) => ({
+    ...event,
+    length: (song.patternLane[index + 1]?.start ?? end) - event.start,
+  }));
+  return within(spans, 0, end);
+}
+
+export function inTimeOrder<T extends { readonly start: Ticks }>(events: T[]): T[] {
+  return events.sort((a, b) => a.start - b.start);
+}

@@ -1,0 +1,60 @@
+import { upsert } from "../list";
+import { transposeChord } from "../music/chord";
+import { sameFrets } from "../music/frets";
+import { withoutCapo } from "../music/instrument";
+import { pitchClass } from "../music/pitch";
+import { type Shape, shapeShift, type UserShape } from "../music/shape";
+import { type Library, mapSongs } from "./library";
+import { chordCard, removeCard } from "./palette";
+import type { Card, ChordCard, Origin, Song } from "./song";
+import { regrip, voicingOfChord } from "./voicing";
+
+function cameFrom(card: Card, shapeId: string): card is ChordCard & { origin: Origin } {
+  return card.type === "chord" && card.origin?.shapeId === shapeId;
+}
+
+export function usesShape(song: Song, shapeId: string): boolean {
+  return song.cards.some((card) => cameFrom(card, shapeId));
+}
+
+/** Cards made from the shape take its new grip and chord, as far transposed as they were. */
+function followEdit(song: Song, before: Shape, shape: Shape, shapes: readonly Shape[]): Song {
+  if (!usesShape(song, shape.id)) return song;
+  // Filing a grip under the other instrument renames it. It does not move it along the neck.
+  const refiled = shapeShift(before, withoutCapo(shape.instrument));
+  const cards = song.cards.map((card) => {
+    if (!cameFrom(card, shape.id)) return card;
+    const shift = pitchClass(card.origin.shift - refiled);
+    const chord = shape.chord && transposeChord(shape.chord, shift);
+    return { ...card, chord, origin: { shapeId: shape.id, shift } };
+  });
+  return regrip({ ...song, cards }, shapes);
+}
+
+function soundsTheSame(a: Shape, b: Shape): boolean {
+  return a.instrument === b.instrument && a.chord === b.chord && sameFrets(a.frets, b.frets);
+}
+
+/** Adds a shape, or updates it everywhere. */
+export function saveShape(library: Library, shape: UserShape): Library {
+  const before = library.shapes.find(({ id }) => id === shape.id);
+  const saved = { ...library, shapes: upsert(library.shapes, shape) };
+  if (!before || soundsTheSame(before, shape)) return saved;
+  return mapSongs(saved, (song) => followEdit(song, before, shape, saved.shapes));
+}
+
+/** A card keeps its chord on a built-in grip. One that no chord describes has to go. */
+function release(song: Song, card: ChordCard): Song {
+  const voicing = card.chord && voicingOfChord(card.chord, song.setup);
+  if (!voicing) return removeCard(song, card.id);
+  return { ...song, cards: upsert(song.cards, chordCard(card.id, voicing)) };
+}
+
+export function deleteShape(library: Library, id: string): Library {
+  return {
+    ...mapSongs(library, (song) =>
+      song.cards.filter((card) => cameFrom(card, id)).reduce(release, song),
+    ),
+    shapes: library.shapes.filter((shape) => shape.id !== id),
+  };
+}
