@@ -1,0 +1,48 @@
+import { registerAacEncoder } from "@mediabunny/aac-encoder";
+import {
+  BlobSource,
+  Conversion,
+  Input,
+  Mp4OutputFormat,
+  Output,
+  StreamTarget,
+  WAVE,
+} from "mediabunny";
+import { AAC_BIT_RATE } from "../src/lib/sound/export/format";
+import type { AacJob } from "../src/services/aacEncoder";
+import { readExport, writeExport } from "./browserFiles";
+
+const BUFFER_BYTES = 2 ** 20;
+
+registerAacEncoder();
+
+export async function convertToM4a({
+  wavName,
+  m4aName,
+  signal,
+  onProgress,
+}: AacJob): Promise<void> {
+  const input = new Input({
+    formats: [WAVE],
+    source: new BlobSource(await readExport(wavName), { maxCacheSize: BUFFER_BYTES }),
+  });
+  const output = new Output({
+    format: new Mp4OutputFormat({ fastStart: false }),
+    target: new StreamTarget(await writeExport(m4aName), {
+      chunked: true,
+      chunkSize: BUFFER_BYTES,
+    }),
+  });
+  try {
+    const conversion = await Conversion.init({
+      input,
+      output,
+      audio: { codec: "aac", bitrate: AAC_BIT_RATE },
+    });
+    conversion.onProgress = (fraction) =>
+      signal.aborted ? conversion.cancel() : onProgress(fraction);
+    await conversion.execute();
+  } finally {
+    input.dispose();
+  }
+}
