@@ -1,0 +1,37 @@
+import { pitchesIn, type PitchSet, pitchSet } from "../pitch";
+import { CHORD_TYPES, QUALITIES, type Quality } from "../quality";
+import type { Tone } from "./tones";
+import type { Figure } from "./vocabulary";
+
+interface QualityMatch {
+  readonly quality: Quality;
+  readonly simplified: boolean;
+}
+
+/** How much of a chord's character goes with each tone. The rest are colour, and count one. */
+const LOSSES: Partial<Record<Figure, number>> = { 3: 8, 7: 5, 5: 4, 4: 3, 2: 2, 6: 2 };
+/** A tone that was not asked for is worse than any colour left out. */
+const INTRUSION = 4;
+
+const BY_TONES = new Map(QUALITIES.map((quality) => [CHORD_TYPES[quality].tones, quality]));
+
+function setOf(tones: readonly Tone[]): PitchSet {
+  return pitchSet(tones.map(({ pitch }) => pitch));
+}
+
+function distance(wanted: readonly Tone[], offered: PitchSet): number {
+  const lost = wanted.filter((tone) => !(offered & setOf([tone])));
+  const loss = lost.reduce((sum, { figure }) => sum + (LOSSES[figure] ?? 1), 0);
+  return loss + INTRUSION * pitchesIn(offered & ~setOf(wanted)).length;
+}
+
+/** The quality with exactly these tones, or else the one a player would put in its place. */
+export function nearestQuality(tones: readonly Tone[]): QualityMatch {
+  const exact = BY_TONES.get(setOf(tones.filter(({ omitted }) => !omitted)));
+  if (exact) return { quality: exact, simplified: false };
+  const nearest = QUALITIES.map((quality) => ({
+    quality,
+    away: distance(tones, CHORD_TYPES[quality].tones),
+  })).reduce((best, next) => (next.away < best.away ? next : best));
+  return { quality: nearest.quality, simplified: true };
+}

@@ -1,0 +1,93 @@
+import type { Language } from "../../language";
+import { type Chord, sameChord } from "../chord";
+import type { PitchClass } from "../pitch";
+import { applyConventions } from "./conventions";
+import { type Doubt, everyReading } from "./doubt";
+import { nearestQuality } from "./nearestQuality";
+import { normalise } from "./normalise";
+import { GERMAN_B, isBareB, leadingNotes, type TypedNote } from "./noteNames";
+import { phrasesOf } from "./phrase";
+import { termsOf } from "./terms";
+import { GAPS, type Token, tokenise } from "./tokens";
+import { tonesOf } from "./tones";
+
+export interface ChordReading {
+  /** The best reading, then the other plausible ones. */
+  readonly chords: readonly [Chord, ...Chord[]];
+  readonly bassLeftOut: boolean;
+  /** No known quality has the very tones that were typed, so this is the nearest. */
+  readonly simplified: boolean;
+}
+
+interface Candidate {
+  readonly chord: Chord;
+  readonly simplified: boolean;
+}
+
+/** Words that happen to spell a chord, such as G on E. Typed as "GonE", it is one. */
+const ORDINARY_WORD =
+  /^(?:[BCDFGHbcdfgh]on(?:[aeg]|do?)|[Ll]amb|[Ss]om?|[Tt]im|[Aa]men|[DdRr][eo]mi)$/;
+
+/** A letter o or a zero stands in for the ring, though "solo" and "mio" are only words. */
+function withRing(suffix: string, { naming }: TypedNote): string {
+  const standIn = naming === "solfege" ? /^ ?[o0](?= ?7$)/i : /^ ?[o0](?= ?7?$|\(?maj7$)/i;
+  return suffix.replace(standIn, "°");
+}
+
+/** German's B is B♭. Its song sheets also borrow "Bm" and "Bdim", which keep their English sense. */
+function rootPitch(root: TypedNote, suffix: string, language: Language, doubt: Doubt): PitchClass {
+  if (!isBareB(root)) return root.pitch;
+  const inGerman = /dur|moll|verm|berm|akkord/i.test(suffix);
+  const borrowed = /^ ?(?:m(?!a|j)|madd|[Mm]in|[Mm]ajor|dim|[°ø])/.test(suffix);
+  return doubt(inGerman || (language === "de" && !borrowed)) ? GERMAN_B : root.pitch;
+}
+
+/** German writes a minor chord as a small letter: "a", "fis7". */
+function mayBeSmallMinor({ text, naming }: TypedNote, tokens: readonly Token[]): boolean {
+  const isLetter = naming === "letter" || naming === "german";
+  return isLetter && /^[a-h]/.test(text) && tokens.every((token) => /^[679]$/.test(token.text));
+}
+
+function candidatesOn(root: TypedNote, name: string, language: Language): Candidate[] {
+  const suffix = name.slice(root.text.length);
+  const tokens = tokenise(withRing(suffix, root));
+  // "Ami" is A minor, but "la mi" is two notes.
+  if (!tokens || (root.naming === "solfege" && /^\W+mi(?![a-z])/i.test(suffix))) return [];
+  const allCaps = name === name.toUpperCase();
+  const minor: Token = { text: "", meaning: "minor", gap: GAPS.none };
+
+  return everyReading((doubt) => {
+    const smallMinor = mayBeSmallMinor(root, tokens) && doubt(language === "de");
+    const terms = termsOf(smallMinor ? [minor, ...tokens] : tokens, allCaps, doubt);
+    const tones = terms && tonesOf(applyConventions(terms, language, doubt));
+    if (!tones) return null;
+    const { quality, simplified } = nearestQuality(tones);
+    return { chord: { root: rootPitch(root, suffix, language, doubt), quality }, simplified };
+  });
+}
+
+function distinct(chords: readonly Chord[]): Chord[] {
+  return chords.filter(
+    (chord, index) => chords.findIndex((other) => sameChord(other, chord)) === index,
+  );
+}
+
+/**
+ * A chord's name as people type it, or null for any other text. Every spelling is understood in
+ * every language: the language only orders the readings of an ambiguous one.
+ */
+export function readChord(text: string, language: Language): ChordReading | null {
+  const plain = normalise(text);
+  if (ORDINARY_WORD.test(plain)) return null;
+
+  for (const { name, bassLeftOut } of phrasesOf(plain)) {
+    const [best, ...others] = leadingNotes(name).flatMap((root) =>
+      candidatesOn(root, name, language),
+    );
+    if (!best) continue;
+    const exact = others.filter(({ simplified }) => !simplified).map(({ chord }) => chord);
+    const offered = distinct(exact).filter((chord) => !sameChord(chord, best.chord));
+    return { chords: [best.chord, ...offered], bassLeftOut, simplified: best.simplified };
+  }
+  return null;
+}
