@@ -37,9 +37,14 @@ function altersTension({ figure, verb, gap }: Term, { before }: Context): boolea
 
 function raised(term: Term, context: Context): Term[] {
   const { before, language, doubt } = context;
+  const sevenPlus = SEVEN_PLUS_IS_MAJOR.includes(language);
+  // The plus of "7+9" may be either figure's.
+  const shared =
+    term.figure === 9 && !term.postfix && term.gap === GAPS.none && before.at(-1)?.figure === 7;
+  if (term.mark === "plus" && shared && doubt(language === "pt")) return [{ ...term, mark: "maj" }];
   if (term.figure === 5 || altersTension(term, context)) return [{ ...term, mark: "sharp" }];
   if (term.mark === "plus" && term.figure === 7) {
-    const usual = isMinor(before) || (!!term.postfix && SEVEN_PLUS_IS_MAJOR.includes(language));
+    const usual = isMinor(before) || (!!term.postfix && sevenPlus);
     if (doubt(usual)) return [{ ...term, mark: "maj" }];
   }
   return apart(term, "aug");
@@ -47,7 +52,7 @@ function raised(term: Term, context: Context): Term[] {
 
 function dashed(term: Term, context: Context): Term[] {
   const { figure, postfix } = term;
-  if (!figure) return [];
+  if (!figure) return [term];
   const flattens = figure === 9 || figure === 13 || postfix;
   const sixNine = context.before.at(-1)?.figure === 6;
   if (figure === 5 || (flattens && !sixNine && altersTension(term, context))) {
@@ -73,10 +78,12 @@ function major(term: Term, { before, after, language, doubt }: Context): Term[] 
   const seventh: Term = { ...term, mark: "maj", figure: 7 };
   if (!figure) {
     const alone = before.length + after.length === 0;
+    const needsSeventh = isMinor(before) || (mark === "maj" && after[0]?.figure === 11);
     const meansSeventh =
-      mark === "delta" || (mark === "maj" && (alone ? doubt(false) : isMinor(before)));
+      mark === "delta" || needsSeventh || (mark === "maj" && alone && doubt(false));
     return meansSeventh ? [seventh] : apart(term, "major");
   }
+  if (figure > 7 && term.gap === GAPS.with) return [{ ...term, mark: undefined }];
   if (figure < 7 || term.verb === "add" || before.some((other) => other.figure === 7)) {
     return figure === 7 ? [seventh] : [{ ...term, mark: "natural" }];
   }
@@ -96,8 +103,8 @@ function diminished(term: Term, context: Context): Term[] {
   if (figure === 5) return before.length > 0 ? [{ ...term, mark: "flat" }] : [{ mark: "dim", gap }];
   if (altersTension(term, context)) return [{ ...term, mark: "flat" }];
   // Guitarists play four notes for a bare "dim", and Brazil's ring always means that.
-  const bare = [...before, term, ...after].every((other) => !other.figure);
-  const withSeventh = bare && doubt(mark === "ring" && language === "pt");
+  const bare = [...before, ...after].every((other) => !other.figure || other.figure > 7);
+  const withSeventh = !figure && bare && doubt(mark === "ring" && language === "pt");
   return apart(withSeventh ? { ...term, figure: 7 } : term, "dim");
 }
 

@@ -6,8 +6,14 @@ export interface Word<Meaning> {
   readonly meaning: Meaning;
 }
 
-/** Finds the known words that a normalised text starts with, longest first, whatever their case. */
-export type Lexicon<Meaning> = (text: string) => Word<Meaning>[];
+/** Finds the known words at a place in a normalised text, longest first, whatever their case. */
+export type Lexicon<Meaning> = (text: string, start: number) => Word<Meaning>[];
+
+/** Four letters of a longer word stand for it, if they stand apart: "La mino", not "domino". */
+function abbreviationAt(text: string, start: number): string | undefined {
+  const standsApart = /[^a-z]/i.test(text.charAt(start - 1));
+  return standsApart ? /^[a-z]{4,}/i.exec(text.slice(start))?.[0] : undefined;
+}
 
 /** Each entry is a meaning and its spellings, with spaces between them. */
 export function lexicon<Meaning>(
@@ -15,18 +21,26 @@ export function lexicon<Meaning>(
 ): Lexicon<Meaning> {
   const byInitial = new Map<string, Word<Meaning>[]>();
   for (const [meaning, spellings] of entries) {
-    for (const text of normalise(spellings).toLowerCase().split(" ")) {
+    // A keyboard without umlauts writes "übermäßig" as "uebermaessig".
+    const transcribed = spellings.replace(/[äöü]/g, "$&e");
+    for (const text of new Set(normalise(`${spellings} ${transcribed}`).toLowerCase().split(" "))) {
       const initial = text.charAt(0);
       byInitial.set(initial, [...(byInitial.get(initial) ?? []), { text, meaning }]);
     }
   }
   for (const words of byInitial.values()) words.sort((a, b) => b.text.length - a.text.length);
 
-  return (typed) => {
-    const lower = typed.toLowerCase();
-    return (byInitial.get(lower.charAt(0)) ?? [])
-      .filter(({ text }) => lower.startsWith(text))
-      .map(({ text, meaning }) => ({ text: typed.slice(0, text.length), meaning }));
+  return (typed, start) => {
+    const rest = typed.slice(start).toLowerCase();
+    const words = byInitial.get(rest.charAt(0)) ?? [];
+    const found = words
+      .filter(({ text }) => rest.startsWith(text))
+      .map(({ text, meaning }) => ({ text: typed.slice(start, start + text.length), meaning }));
+
+    const short = abbreviationAt(typed, start);
+    if (!short || short === found[0]?.text) return found;
+    const full = words.find(({ text }) => text.startsWith(short.toLowerCase()));
+    return full ? [{ text: short, meaning: full.meaning }, ...found] : found;
   };
 }
 
@@ -37,7 +51,7 @@ export function splitWords<Meaning>(text: string, known: Lexicon<Meaning>): Word
   function from(start: number): Word<Meaning>[] | null {
     if (start === text.length) return [];
     if (deadEnds.has(start)) return null;
-    for (const word of known(text.slice(start))) {
+    for (const word of known(text, start)) {
       const rest = from(start + word.text.length);
       if (rest) return [word, ...rest];
     }

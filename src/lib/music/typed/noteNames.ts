@@ -58,26 +58,29 @@ const prefixes = lexicon<Semitones>([
   [-2, "重変"],
 ]);
 
-function leadingAccidental(text: string, naming: Naming): Word<Semitones> | null {
-  const [lead = "", double] =
-    /^[ ・_-]?(?:(double|doble|dobrado|ダブル)[ ・-]?)?/i.exec(text) ?? [];
-  const [sign] = accidentals(text.slice(lead.length));
-  if (!sign) return null;
+/** Double accidentals count only right against the name: "Bbb", "Fx". */
+// oxfmt-ignore
+const doubles = lexicon<Semitones>([[2, "## x"], [-2, "bb ♭♭"]]);
+
+const BEFORE_ACCIDENTAL = /^[ ・ノ_-]?(?:(double|doble|dobrado|ダブル)[ ・-]?)?/i;
+
+function accidentalAt(text: string, start: number, naming: Naming): Word<Semitones> | null {
+  const [double] = doubles(text, start);
+  if (double && (naming === "letter" || double.text.length > 1)) return double;
+
+  const [lead = "", twice] = BEFORE_ACCIDENTAL.exec(text.slice(start)) ?? [];
+  const [sign] = accidentals(text, start + lead.length);
   // Among letters, a B that stands apart is the next note: "E B", "g-b".
-  if (naming !== "solfege" && /^( B|-[bB])$/.test(lead + sign.text)) return null;
-  const twice = /^(##|bb|♭♭)/.exec(text);
-  return {
-    text: twice?.[0] ?? lead + sign.text,
-    meaning: sign.meaning * (double || twice ? 2 : 1),
-  };
+  if (!sign || (naming !== "solfege" && /^( B|-[bB])$/.test(lead + sign.text))) return null;
+  return { text: lead + sign.text, meaning: twice ? 2 * sign.meaning : sign.meaning };
 }
 
 /** Each note that a normalised text may start with, longest name first: Fa or F in "Fadd9". */
 export function leadingNotes(text: string): TypedNote[] {
-  const [prefix = { text: "", meaning: 0 }] = prefixes(text);
-  return names(text.slice(prefix.text.length)).map(({ text: name, meaning: { pitch, naming } }) => {
+  const [prefix = { text: "", meaning: 0 }] = prefixes(text, 0);
+  return names(text, prefix.text.length).map(({ text: name, meaning: { pitch, naming } }) => {
     const head = prefix.text + name;
-    const accidental = leadingAccidental(text.slice(head.length), naming);
+    const accidental = accidentalAt(text, head.length, naming);
     return {
       text: head + (accidental?.text ?? ""),
       pitch: pitchClass(pitch + prefix.meaning + (accidental?.meaning ?? 0)),

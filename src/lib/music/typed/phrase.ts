@@ -8,8 +8,26 @@ interface Phrase {
 
 const OPENING = /^[ "'‘“„«「『【([{<¿¡*]+/;
 const CLOSING = /[ "'’”“»」』】)\]}>?!*.,;。、]+$/;
-const INTRODUCTION =
-  /^(?:(?:the|an?|el|un|o|um|le|der|ein) |l['’])?(?:chords?|acordes?|accords?(?: parfait)?|akkord|コード)[ :]*(?:(?:of|de|for) |d['’])?/i;
+const INSTRUMENT = "(?:charango|ronroco|guitar(?:ra|e)?|gitarre|violao|uk[ue]lele|piano)";
+
+/** What people put around a chord's name, in the order that it is peeled off. */
+const WRAPPINGS = [
+  OPENING,
+  /^(?:(?:the|an?|el|un|o|um|le|der|ein) |l['’])?(?:chords?|acordes?|triad[ae]?|accords?(?: parfait)?|akkord|コード)[ :]*(?:(?:of|de|for) |d['’])?/i,
+  /^(?:the|an?|der|ein) (?=[A-H].*[ -](?:chord|akkord)$)(?!flat|dim|dom|aug|add|half)/i,
+  OPENING,
+  CLOSING,
+  new RegExp(
+    ` (?:on|for|en|para|no|au|pour|fur|auf)(?: (?:the|el|la|der|dem))? ${INSTRUMENT}$`,
+    "i",
+  ),
+  new RegExp(`(?: ${INSTRUMENT})?[ -](?:chords?|triad|akkord|dreiklang)$`, "i"),
+  /ノ?(?:押サ?エ|弾キ)方$/,
+];
+
+/** Beginners' sheets sometimes put the root's accidental last: "Dom#7", "Fa menor sostenido". */
+const LATE_ACCIDENTAL =
+  /^(do|re|mi|fa|sol|la|si|[a-g](?!.*7$))(m7?|7| m[a-z]+r)([#b♭]| (?:sharp|flat|s[ou]stenido|bemol|diese))(7?)$/i;
 
 /** Each finds what may be a bass note at the end of a name. */
 const BASS_NOTES = [
@@ -38,11 +56,8 @@ function rootFirst(name: string): string | null {
 
 /** The ways to take a normalised text as a chord's name with words around it, likeliest first. */
 export function phrasesOf(text: string): Phrase[] {
-  const name = text
-    .replace(OPENING, "")
-    .replace(INTRODUCTION, "")
-    .replace(OPENING, "")
-    .replace(CLOSING, "");
+  const unwrapped = WRAPPINGS.reduce((rest, wrapping) => rest.replace(wrapping, ""), text);
+  const name = unwrapped.replace(LATE_ACCIDENTAL, "$1$3$2$4");
   const overBass = BASS_NOTES.flatMap((pattern) => {
     const found = pattern.exec(name);
     return found?.[1] && soleNote(found[1]) ? name.slice(0, found.index) : [];

@@ -3,6 +3,7 @@ import { type Chord, sameChord } from "../chord";
 import type { PitchClass } from "../pitch";
 import { applyConventions } from "./conventions";
 import { type Doubt, everyReading } from "./doubt";
+import { settleMarks } from "./marks";
 import { nearestQuality } from "./nearestQuality";
 import { normalise } from "./normalise";
 import { GERMAN_B, isBareB, leadingNotes, type TypedNote } from "./noteNames";
@@ -30,7 +31,8 @@ const ORDINARY_WORD =
 
 /** A letter o or a zero stands in for the ring, though "solo" and "mio" are only words. */
 function withRing(suffix: string, { naming }: TypedNote): string {
-  const standIn = naming === "solfege" ? /^ ?[o0](?= ?7$)/i : /^ ?[o0](?= ?7?$|\(?maj7$)/i;
+  const standIn =
+    naming === "solfege" ? /^ ?[o0](?= ?7$)/i : /^ ?[oO0](?=[ (]?7?(?:\(?(?:maj|M|Δ)7)?$)/;
   return suffix.replace(standIn, "°");
 }
 
@@ -48,17 +50,21 @@ function mayBeSmallMinor({ text, naming }: TypedNote, tokens: readonly Token[]):
   return isLetter && /^[a-h]/.test(text) && tokens.every((token) => /^[679]$/.test(token.text));
 }
 
+/** "Ami" is A minor and "C7 b9" has a flat, but "la mi" and "Em B7" go on to a second root. */
+function hasSecondRoot({ naming }: TypedNote, suffix: string): boolean {
+  return (naming === "letter" ? /[ ,-]B(?![a-zA-Z591])/ : /\Wmi(?![a-z])/i).test(suffix);
+}
+
 function candidatesOn(root: TypedNote, name: string, language: Language): Candidate[] {
   const suffix = name.slice(root.text.length);
   const tokens = tokenise(withRing(suffix, root));
-  // "Ami" is A minor, but "la mi" is two notes.
-  if (!tokens || (root.naming === "solfege" && /^\W+mi(?![a-z])/i.test(suffix))) return [];
-  const allCaps = name === name.toUpperCase();
+  if (!tokens || hasSecondRoot(root, suffix)) return [];
+  const writer = { language, oneCase: !/[a-z]/.test(name) || !/[A-Z]/.test(name) };
   const minor: Token = { text: "", meaning: "minor", gap: GAPS.none };
 
   return everyReading((doubt) => {
     const smallMinor = mayBeSmallMinor(root, tokens) && doubt(language === "de");
-    const terms = termsOf(smallMinor ? [minor, ...tokens] : tokens, allCaps, doubt);
+    const terms = termsOf(settleMarks(smallMinor ? [minor, ...tokens] : tokens, writer, doubt));
     const tones = terms && tonesOf(applyConventions(terms, language, doubt));
     if (!tones) return null;
     const { quality, simplified } = nearestQuality(tones);

@@ -19,10 +19,17 @@ const IDIOMS: readonly (readonly [RegExp, string])[] = [
   [/decim[ao] ?prime(i)?ra/gi, "11"],
   [/decim[ao] ?terce(i)?ra/gi, "13"],
   // "7ma" and "9no" are Spanish ordinals only where the word ends.
-  [/7ma(?=j|\d)j?/gi, "7 maj"],
+  [/7(?=Ma|[mM][aA][jJ\d])/g, "7 "],
   [/9no(?= ?\d| [a-z]+$)/gi, "9 no"],
-  // A hyphen before a word only joins it on: "minor-seven-flat-five", "7-sus4".
-  [/(\S)-(?=[a-zァ-ヶ]{2})/gi, "$1 "],
+  [/ful(?:ly|l)[ -]?dim[a-z]*$|vollvermindert$/i, "dim7"],
+  [/[b♭-]10/g, "#9"],
+  [/^(7?)s(?=[24]$)/, "$1sus"],
+  // These only join two words: "sétima e nona", but not "Am E7" or "Sol de mayo".
+  [/ (?:e |c\/ ?|w\/ ?)(?=[a-z]{4}|\d)/gi, " & "],
+  [/ (?:with|and|con|y|com|avec|et) (?:an?|the|la|una|uma|une) /gi, " & "],
+  [/ (?:de|da|en|em) (?!m)/gi, " "],
+  // Nor is a hyphen beside a word a minus: "minor-seven-flat-five", "7-sus4".
+  [/(\S) ?- ?(?=[a-zァ-ヶ]{2}|[#b♭]\d)/gi, "$1 "],
   [/(flat|sharp|add|no|omit|sus|maj|major)-(?=\d)/gi, "$1 "],
 ];
 

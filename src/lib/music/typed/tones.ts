@@ -49,7 +49,8 @@ function statedBy({ mark, figure, verb }: Term, terms: readonly Term[]): readonl
   if (figure === 1 || (figure === 3 && !mark && !verb)) return null;
   if (mark === "maj") return figure === 7 ? [tone(7, 1)] : [tone(7, 1), tone(figure)];
   if (figure === 7) {
-    if (mark === "sharp" || mark === "natural") return [tone(7, 1)];
+    if (mark === "sharp" || mark === "natural" || (!mark && says(terms, "maj")))
+      return [tone(7, 1)];
     return [tone(7, !mark && says(terms, "dim") ? -1 : 0)];
   }
   if (mark === "flat") return figure === 4 || figure === 11 ? null : [tone(figure, -1)];
@@ -62,7 +63,8 @@ function stackedUnder(terms: readonly Term[]): Tone[] {
   const top = named.find(
     ({ mark, figure = 1, gap }) => figure > 7 && (mark === "maj" || (!mark && gap < GAPS.bracket)),
   );
-  if (!top || has(named, 6, 7)) return [];
+  const sixth = named.some(({ mark, figure }) => figure === 6 && mark !== "flat");
+  if (!top || sixth || has(named, 7)) return [];
   return [tone(7, says(terms, "dim") ? -1 : 0), tone(9)];
 }
 
@@ -74,11 +76,12 @@ function lacksThird(terms: readonly Term[], stated: readonly Tone[]): boolean {
   return has(bare, 2, 4) || (has(bare, 5) && !has(terms, 6, 7));
 }
 
-/** Nobody says a thing twice in a chord's name, or gives it two thirds. */
+/** A name says nothing twice, but for the "sus" of Dsus2sus4, and gives no chord two thirds. */
 function isCoherent(terms: readonly Term[], stated: readonly Tone[]): boolean {
-  const distinct = new Set(terms.map(({ mark, figure, verb }) => `${mark} ${figure} ${verb}`));
+  const said = terms.filter(({ mark }) => mark !== "sus");
+  const distinct = new Set(said.map(({ mark, figure, verb }) => `${mark} ${figure} ${verb}`));
   const thirds = new Set(stated.filter(({ figure }) => figure === 3).map(({ pitch }) => pitch));
-  return distinct.size === terms.length && thirds.size <= 1;
+  return distinct.size === said.length && thirds.size <= 1;
 }
 
 /** The tones that settled terms describe, or null when they describe no chord. */

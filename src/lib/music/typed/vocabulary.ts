@@ -1,4 +1,4 @@
-import { lexicon } from "./lexicon";
+import { type Lexicon, lexicon } from "./lexicon";
 import { FLATS, NATURALS, SHARPS } from "./noteNames";
 
 /** A scale step above the root, as in C7 or Cadd9. */
@@ -6,41 +6,35 @@ export type Figure = 1 | 2 | 3 | 4 | 5 | 6 | 7 | 9 | 11 | 13;
 
 const FIGURES: readonly (readonly [Figure, string])[] = [
   [1, "root fundamental fondamentale tónica grundton ルート"],
-  [
-    2,
-    "2nd 2da 2de 2nde two second segunda dos dois seconde deux sekunde sekund zwei ツー トゥー セカンド",
-  ],
-  [3, "3rd 3ra 3era three third tercera terça terceira tierce terz スリー サード"],
-  [
-    4,
-    "4th 4ta four fourth cuarta cuatro quarta quatro quarte quatre quart vier フォー フォ フォース",
-  ],
-  [5, "5th 5ta five fifth quinta cinco quinte cinq quint fünf ファイブ ファイヴ フィフス"],
-  [6, "6th 6ta six sixth sexta seis sixte sixième sexte sext sechs シックス シックスス シクス 六"],
+  [2, "2de 2nde two second segunda dos dois seconde deux sekunde sekund zwei ツー トゥー セカンド"],
+  [3, "3era three third tercera terça terceira tierce terz スリー サード"],
+  [4, "four fourth cuarta cuatro quarta quatro quarte quatre quart vier フォー フォ フォース"],
+  [5, "five fifth quinta cinco quinte cinq quint fünf ファイブ ファイヴ フィフス"],
+  [6, "six sixth sexta seis sixte sixième sexte sext sechs シックス シックスス シクス 六"],
   [
     7,
-    `7th 7ma 7mo seven seventh séptima séptimo siete sétima sétimo sete septième sept septime
+    `7ma 7mo seven seventh séptima séptimo siete sétima sétimo sete septième sept septime
        septim sieben セブンス セブン セヴンス セヴン 七`,
   ],
   [
     9,
-    `9th 9na 9no nine ninth novena noveno nueve nona nove neuvième neuf none non nonen neun
+    `9no nine ninth novena noveno nueve nona nove neuvième neuf none non nonen neun
        ナインス ナイン 九`,
   ],
   [
     11,
-    `11th 11va eleven eleventh oncena once onceava undécima onze onzième undezime undezim elf
+    `eleven eleventh oncena once onceava undécima onze onzième undezime undezim elf
         イレブンス イレブン イレヴンス`,
   ],
   [
     13,
-    `13th 13va thirteen thirteenth trecena trece treceava treze treize treizième tredezime
+    `thirteen thirteenth trecena trece treceava treze treize treizième tredezime
         tredezim dreizehn サーティーンス サーティーン サーティンス`,
   ],
 ];
 
 /** Endings that make any number an ordinal: 7ª, 7ème, 7er. */
-const ORDINALS = ["", "a", "e", "ème", "ième", "er", "度"];
+const ORDINALS = ["", ..."th nd rd a .a da ra ta tima ima na va e ème ième er 度".split(" ")];
 
 const MARKS = {
   /** Major or minor, by its case. */
@@ -49,7 +43,9 @@ const MARKS = {
   major:
     "major may mayor mai maior majeur majeure maggiore メジャー メジャ メージャー メイジャー 長",
   /** Says that the seventh is major, as its full form need not. */
-  maj: "maj ma mj",
+  maj: "maj ma",
+  /** Short for "major", or German's m before its j7. */
+  mj: "mj",
   /** Says only that the third is major. */
   dur: "dur ドゥア ドゥアー ドゥール デュア",
   /** A major seventh, with or without the 7. */
@@ -58,10 +54,10 @@ const MARKS = {
         diminué diminuée verm vermindert verminderte verminderter verminderten vollvermindert
         vollverminderter ディミニッシュ ディミニッシュド ディミニッシュト ディミニシュ ディム 減`,
   ring: "°",
-  half: "half h semi medio meio meia demi halb ハーフ 半",
+  half: "half h ½ semi medio meio meia demi halb ハーフ 半",
   halfDim: "ø",
   aug: `aug augm augmented aum aumentado aumentada augmenté augmentée überm übermäßig übermäßige
-        übermäßiger übermäßigen uebermaessig uebermaessige uebermaessiger オーギュメント
+        übermäßiger übermäßigen uebermäßig オーギュメント
         オーグメント オーギュメンテッド オーグメンテッド オーギュ オーグ 増`,
   dominant: "dom dominant dominante ドミナント 属",
   altered: "alt altered alterado alterada altéré altérée alteriert オルタード",
@@ -83,9 +79,9 @@ export type Mark = keyof typeof MARKS;
 /** What may stand between the words that matter. */
 const LINKS = {
   space: `. _ ・ · ' " ‘ ’ “ ” « » 「 」 ? ! 。 : chord chords triad acorde acordes tríada tríade accord
-          accords parfait akkord dreiklang de コード トライアド 和音 三和音 調 の`,
+          accords parfait akkord dreiklang コード トライアド 和音 三和音 調 の`,
   bracket: "( ) [ ] { } < > 【 】 / , ; 、",
-  with: "with and & con y com e avec et mit und",
+  with: "with and & con y com avec et mit und",
 } as const;
 
 export type Link = keyof typeof LINKS;
@@ -97,5 +93,5 @@ const words = lexicon<Figure | Mark | Link>([
 ]);
 
 /** Every word and sign that may follow a chord's root, in all six languages. */
-export const vocabulary: typeof words = (text) =>
-  text.startsWith(" ") ? [{ text: " ", meaning: "space" }] : words(text);
+export const vocabulary: Lexicon<Figure | Mark | Link> = (text, start) =>
+  text.charAt(start) === " " ? [{ text: " ", meaning: "space" }] : words(text, start);
