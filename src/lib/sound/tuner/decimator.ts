@@ -1,26 +1,30 @@
-export type Decimator = (samples: Float32Array, from: number, to: number) => void;
+type Decimator = (samples: Float32Array, from: number, to: number) => void;
 
 /**
- * Hands on one sample for every `factor` written. Each is an average under a triangular window,
- * which has its nulls on the frequencies that would fold down onto the strings' own.
+ * Hands on one sample for every `factor` written. Each is an average under a triangular window two
+ * blocks wide, which has its nulls where sound would fold down onto the strings' frequencies.
  */
 export function createDecimator(factor: number, onSample: (sample: number) => void): Decimator {
-  let phase = 0;
-  let sum = 0;
-  let rising = 0;
-  let risingBefore = 0;
+  // Fields are updated in place, whereas V8 boxes each fraction stored in a captured variable.
+  const block = { filled: 0, sum: 0, rising: 0, lastRising: 0 };
 
   return (samples, from, to) => {
+    let { filled, sum, rising } = block;
     for (let index = from; index < to; index++) {
-      // A sample that is not a number would stay in the filters for good.
-      const sample = samples[index] || 0;
+      const sample = samples[index]!;
       sum += sample;
-      rising += sample * phase;
-      if (++phase < factor) continue;
+      rising += sample * filled;
+      if (++filled < factor) continue;
+
       const falling = sum * factor - rising;
-      onSample((risingBefore + falling) / (factor * factor));
-      risingBefore = rising;
-      phase = sum = rising = 0;
+      const average = (block.lastRising + falling) / (factor * factor);
+      // One corrupt sample would otherwise stay in the filters for good.
+      onSample(Number.isFinite(average) ? average : 0);
+      block.lastRising = rising;
+      filled = sum = rising = 0;
     }
+    block.filled = filled;
+    block.sum = sum;
+    block.rising = rising;
   };
 }

@@ -1,4 +1,4 @@
-export type Filter = (sample: number) => number;
+type Filter = (sample: number) => number;
 
 /** A second-order Butterworth section, which falls by 12 dB an octave beyond its corner. */
 export function createFilter(
@@ -12,13 +12,12 @@ export function createFilter(
   const b1 = kind === "lowPass" ? 2 * b0 : -2 * b0;
   const a1 = 2 * (k * k - 1) * scale;
   const a2 = (1 - Math.SQRT2 * k + k * k) * scale;
-  let next = 0;
-  let afterNext = 0;
+  const carried = { next: 0, afterNext: 0 };
 
   return (sample) => {
-    const output = b0 * sample + next;
-    next = b1 * sample - a1 * output + afterNext;
-    afterNext = b0 * sample - a2 * output;
+    const output = b0 * sample + carried.next;
+    carried.next = b1 * sample - a1 * output + carried.afterNext;
+    carried.afterNext = b0 * sample - a2 * output;
     return output;
   };
 }

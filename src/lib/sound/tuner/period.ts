@@ -1,59 +1,78 @@
-import type { Range } from "../../limits";
+import { createAutocorrelation } from "./autocorrelation";
 
-/** How alike a frame and its copy one period later must be, from −1 to 1, to count as a note. */
-const MIN_CLARITY = 0.85;
-/** A note repeats at every multiple of its period, so the first peak this near the best wins. */
-const FIRST_PEAK_SHARE = 0.9;
+/** Noise, hum and chords have no peak this high. */
+const MIN_HEIGHT = 0.85;
+/** How far below the best peak the period's own may fall, in a sound with no noise. */
+const CLEAN_SHORTFALL = 0.04;
+/** The search starts above the range, lest a whistle be read as a note an octave or two below. */
+const FIRST_LAG = 2;
+/** The lag grows by no more than this at once, so that it cannot slip by a whole period. */
+const LAG_GROWTH = 4;
 
-/** Finds the period, in samples, of whatever `frame` holds when asked. Null if it has none. */
-export function createPeriodFinder(frame: Float64Array, periods: Range): () => number | null {
-  const { length } = frame;
-  const lastLag = Math.ceil(periods.max);
-  const energyBefore = new Float64Array(length + 1);
-  const known = new Float64Array(length);
+/**
+ * Finds the period, in samples, of whatever `frame` holds when asked, or null if it has none.
+ * It searches every lag up to `longestPeriod`, and then a few far ones for precision.
+ */
+export function createPeriodFinder(
+  frame: Float64Array,
+  longestPeriod: number,
+): () => number | null {
+  const { reset, isPeak, peakLag, peakHeight } = createAutocorrelation(frame);
+  const heights = new Float64Array(Math.ceil(longestPeriod) + 1);
 
-  function similarity(lag: number): number {
-    const cached = known[lag] ?? 0;
-    if (!Number.isNaN(cached)) return cached;
-    let product = 0;
-    for (let index = lag; index < length; index++) product += frame[index]! * frame[index - lag]!;
-    const energy = energyBefore[length - lag]! + energyBefore[length]! - energyBefore[lag]!;
-    return (known[lag] = (2 * product) / energy);
+  function search(): number | null {
+    let best = 0;
+    for (let lag = FIRST_LAG; lag < heights.length; lag++) {
+      heights[lag] = isPeak(lag) ? peakHeight(lag) : 0;
+      best = Math.max(best, heights[lag]!);
+    }
+    if (best < MIN_HEIGHT) return null;
+    let lag = FIRST_LAG;
+    while (!isNearlyAsHigh(heights[lag]!, best)) lag++;
+    const period = peakLag(lag);
+    // The filters can leave little of a hum or a low voice but its second or third harmonic.
+    const isOvertone =
+      repeatsBetter(2 * period, heights[lag]!) || repeatsBetter(3 * period, heights[lag]!);
+    return isOvertone ? null : period;
   }
 
-  function isPeak(lag: number): boolean {
-    return similarity(lag) > similarity(lag - 1) && similarity(lag) >= similarity(lag + 1);
+  function repeatsBetter(period: number, than: number): boolean {
+    const lag = peakNear(Math.round(period));
+    return lag !== null && !isNearlyAsHigh(than, peakHeight(lag));
   }
 
-  function offset(lag: number): number {
-    const before = similarity(lag - 1);
-    const after = similarity(lag + 1);
-    return (after - before) / (2 * (2 * similarity(lag) - before - after));
+  /** The peak ten periods on is placed as exactly as the first, and so is ten times as telling. */
+  function refine(rough: number): number | null {
+    const mostCycles = Math.floor(frame.length / 2 / rough);
+    let period = rough;
+    let cycles = 1;
+    while (cycles < mostCycles) {
+      cycles = Math.min(cycles * LAG_GROWTH, mostCycles);
+      const lag = peakNear(Math.round(period * cycles));
+      if (lag === null) return null;
+      period = peakLag(lag) / cycles;
+    }
+    return period;
   }
 
-  function height(lag: number): number {
-    if (!isPeak(lag)) return 0;
-    return similarity(lag) + ((similarity(lag + 1) - similarity(lag - 1)) * offset(lag)) / 4;
+  function peakNear(lag: number): number | null {
+    if (isPeak(lag)) return lag;
+    if (isPeak(lag - 1)) return lag - 1;
+    return isPeak(lag + 1) ? lag + 1 : null;
   }
 
   return () => {
-    known.fill(Number.NaN);
-    for (let index = 0; index < length; index++)
-      energyBefore[index + 1] = energyBefore[index]! + frame[index]! ** 2;
-    let best = 0;
-    for (let lag = 2; lag <= lastLag; lag++) best = Math.max(best, height(lag));
-    if (best < MIN_CLARITY) return null;
-    let lag = 2;
-    while (height(lag) < best * FIRST_PEAK_SHARE) lag++;
-    let period = lag + offset(lag);
-    const most = Math.floor(length / 2 / period);
-    for (let cycles = 1; cycles < most;) {
-      cycles = Math.min(cycles * 4, most);
-      lag = Math.round(period * cycles);
-      if (!isPeak(lag)) lag += similarity(lag + 1) > similarity(lag - 1) ? 1 : -1;
-      if (!isPeak(lag)) return null;
-      period = (lag + offset(lag)) / cycles;
-    }
-    return period >= periods.min && period <= periods.max ? period : null;
+    reset();
+    const rough = search();
+    return rough === null ? null : refine(rough);
   };
+}
+
+/**
+ * A note repeats at every multiple of its period, so the first peak near the best one wins.
+ * In a clean sound a small shortfall is real: it is all that tells a weak fundamental from its octave.
+ */
+function isNearlyAsHigh(height: number, best: number): boolean {
+  const noise = 1 - best;
+  return best - height <= CLEAN_SHORTFALL + noise;
 }
