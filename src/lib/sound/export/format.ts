@@ -22,7 +22,7 @@ export function exportBytes(frames: number, format: ExportFormat): number {
 const NAME_BYTES = 255;
 
 // A shared file travels, so its name has to suit every common file system.
-const FORBIDDEN = /[<>:"/\\|?*\p{Cc}\p{Cs}]/gu;
+const FORBIDDEN = /[<>:"/\\|?*\p{Cc}\p{Cs}]/u;
 const HIDING_DOTS = /^\.+/;
 const WINDOWS_DEVICE = /^(con|prn|aux|nul|(com|lpt)[1-9¹²³]) *(\.|$)/i;
 
@@ -32,8 +32,8 @@ function utf8Bytes(text: string): number {
 
 export function exportFileName(songName: string, format: ExportFormat): string {
   const extension = `.${format}`;
-  const allowed = songName
-    .replace(FORBIDDEN, "_")
+  const allowed = Array.from(songName, (character) => (FORBIDDEN.test(character) ? "_" : character))
+    .join("")
     .replace(HIDING_DOTS, (dots) => "_".repeat(dots.length))
     .replace(WINDOWS_DEVICE, "_$&");
   let stem = "";

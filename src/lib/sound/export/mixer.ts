@@ -32,17 +32,17 @@ export function createMixer(sampleOf: (id: SampleId) => Float32Array | undefined
   let tracks: Track[] = [];
   let now = 0;
 
-  /** Mixes into the start of `rest` as far as the next change. */
-  function mixSpan(rest: Float32Array): void {
+  /** Mixes as far as the next change, into a block that begins at frame `first`. */
+  function mixSpan(block: Float32Array, first: number): void {
     const steady: Track[] = [];
     const fading: Track[] = [];
-    let end = now + rest.length;
+    let end = first + block.length;
     tracks = tracks.filter((track) => now < endOf(track));
     for (const track of tracks) {
       end = Math.min(end, nextChange(track, now));
       if (track.start <= now) (now < track.fadeStart ? steady : fading).push(track);
     }
-    const span = rest.subarray(0, end - now);
+    const span = block.subarray(now - first, end - first);
     addSteady(span, now, steady);
     for (const track of fading) addFading(span, now, track);
     now = end;
@@ -62,7 +62,7 @@ export function createMixer(sampleOf: (id: SampleId) => Float32Array | undefined
           track.fadeStart = Infinity;
         },
         cancel() {
-          track.fadeStart = -Infinity;
+          tracks = tracks.filter((other) => other !== track);
         },
       };
     },
@@ -70,7 +70,7 @@ export function createMixer(sampleOf: (id: SampleId) => Float32Array | undefined
     mix(block) {
       const first = now;
       block.fill(0);
-      while (now < first + block.length) mixSpan(block.subarray(now - first));
+      while (now < first + block.length) mixSpan(block, first);
     },
   };
 }

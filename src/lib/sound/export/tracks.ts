@@ -16,7 +16,8 @@ const TRACKS_PER_PASS = 5;
 
 /**
  * Adds tracks that hold their gain throughout the span, which begins at frame `now`. Reading and
- * writing the span costs more than the arithmetic, so each pass over it takes several tracks.
+ * writing the span costs more than the arithmetic, so each pass over it takes several tracks, and
+ * the last is made up with silent ones.
  */
 export function addSteady(span: Float32Array, now: number, tracks: readonly Track[]): void {
   for (let index = 0; index < tracks.length; index += TRACKS_PER_PASS) {
@@ -43,17 +44,18 @@ function addFive(
   d: Track,
   e: Track,
 ): void {
-  const framesA = framesFrom(a, now);
-  const framesB = framesFrom(b, now);
-  const framesC = framesFrom(c, now);
-  const framesD = framesFrom(d, now);
-  const framesE = framesFrom(e, now);
+  const { length } = span;
+  const framesA = framesOf(a, now, length);
+  const framesB = framesOf(b, now, length);
+  const framesC = framesOf(c, now, length);
+  const framesD = framesOf(d, now, length);
+  const framesE = framesOf(e, now, length);
   const gainA = a.gain;
   const gainB = b.gain;
   const gainC = c.gain;
   const gainD = d.gain;
   const gainE = e.gain;
-  for (let i = 0, { length } = span; i < length; i++) {
+  for (let i = 0; i < length; i++) {
     span[i]! +=
       framesA[i]! * gainA +
       framesB[i]! * gainB +
@@ -65,14 +67,16 @@ function addFive(
 
 /** Adds a track that is fading throughout the span, which begins at frame `now`. */
 export function addFading(span: Float32Array, now: number, track: Track): void {
-  const frames = framesFrom(track, now);
+  const { length } = span;
+  const frames = framesOf(track, now, length);
   const framesLeft = track.fadeStart + FADE_FRAMES - now;
   const slope = track.gain / FADE_FRAMES;
-  for (let i = 0, { length } = span; i < length; i++) {
+  for (let i = 0; i < length; i++) {
     span[i]! += frames[i]! * slope * (framesLeft - i);
   }
 }
 
-function framesFrom({ sample, start }: Track, now: number): Float32Array {
-  return sample.subarray(now - start);
+/** No longer than needed: on Hermes, making a view takes time in proportion to its length. */
+function framesOf({ sample, start }: Track, now: number, length: number): Float32Array {
+  return sample.subarray(now - start, now - start + length);
 }

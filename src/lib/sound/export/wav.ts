@@ -4,7 +4,6 @@ import { SAMPLE_RATE } from "../samples";
 export const FRAME_BYTES = 3;
 
 const HEADER_BYTES = 44;
-const FULL_SCALE = 2 ** 23;
 
 /** What follows the last frame: RIFF pads a chunk of odd length with one zero. */
 export function wavPadding(frames: number): Uint8Array<ArrayBuffer> {
@@ -46,13 +45,39 @@ export function wavHeader(frames: number): Uint8Array<ArrayBuffer> {
   ]);
 }
 
-/** Writes the block to the start of `bytes`, rounded to 24 bits and held within full scale. */
-export function encodePcm24(block: Float32Array, bytes: Uint8Array): void {
-  for (let i = 0, at = 0, { length } = block; i < length; i++, at += 3) {
-    const raised = block[i]! * FULL_SCALE + (FULL_SCALE + 0.5);
-    const level = (raised < 0 ? 0 : raised > 0xffffff ? 0xffffff : raised) ^ FULL_SCALE;
-    bytes[at] = level;
-    bytes[at + 1] = level >> 8;
-    bytes[at + 2] = level >> 16;
+/**
+ * The 24 bits nearest to a value, held within full scale. It is raised above zero, where truncating
+ * rounds it without a call to `Math.round`; flipping the top bit then gives two's complement.
+ */
+function pcm24(value: number): number {
+  const raised = value * 0x800000 + (0x800000 + 0.5);
+  return (raised < 0 ? 0 : raised > 0xffffff ? 0xffffff : raised) ^ 0x800000;
+}
+
+/** Writes the block into `bytes` from `offset` on, as 24-bit frames. */
+export function encodePcm24(block: Float32Array, bytes: Uint8Array, offset = 0): void {
+  const start = bytes.byteOffset + offset;
+  // Four frames fill three words, which takes a quarter of the stores. Words have to be aligned.
+  const inWords = start % 4 === 0 ? block.length - (block.length % 4) : 0;
+  if (inWords > 0) fillWords(block, new Int32Array(bytes.buffer, start, (inWords / 4) * 3));
+  for (let i = inWords; i < block.length; i++) {
+    const frame = pcm24(block[i]!);
+    const at = offset + i * FRAME_BYTES;
+    bytes[at] = frame;
+    bytes[at + 1] = frame >> 8;
+    bytes[at + 2] = frame >> 16;
+  }
+}
+
+/** WAV is little-endian, as is every processor that the app runs on. */
+function fillWords(block: Float32Array, words: Int32Array): void {
+  for (let i = 0, at = 0, { length } = words; at < length; i += 4, at += 3) {
+    const a = pcm24(block[i]!);
+    const b = pcm24(block[i + 1]!);
+    const c = pcm24(block[i + 2]!);
+    const d = pcm24(block[i + 3]!);
+    words[at] = a | (b << 24);
+    words[at + 1] = (b >> 8) | (c << 16);
+    words[at + 2] = (c >> 16) | (d << 8);
   }
 }
