@@ -9,7 +9,7 @@ export function createPhoneAacEncoder(): AacEncoder {
       const wav = exportFile(wavName);
       // The native side stops as soon as its input is gone.
       const stop = (): void => wav.delete();
-      const progress = nativeAacEncoder.addListener("onProgress", ({ fraction }) =>
+      const progress = nativeAacEncoder.addListener("onEncodeProgress", ({ fraction }) =>
         onProgress(fraction),
       );
       signal.addEventListener("abort", stop);
