@@ -5,6 +5,7 @@ import {
   Input,
   Mp4OutputFormat,
   Output,
+  Quality,
   StreamTarget,
   WAVE,
 } from "mediabunny";
@@ -37,7 +38,9 @@ export async function convertToM4a({
     const conversion = await Conversion.init({
       input,
       output,
-      audio: { codec: "aac", bitrate: AAC_BIT_RATE },
+      audio: { codec: "aac", quality: new Quality({ bitrate: AAC_BIT_RATE }) },
+      // Without a date, the same song gives the same bytes.
+      tags: { creationTime: null },
     });
     conversion.onProgress = (fraction) =>
       signal.aborted ? conversion.cancel() : onProgress(fraction);

@@ -1,7 +1,7 @@
 import { exportBytes, exportFileName, type ExportFormat } from "../lib/sound/export/format";
 import type { AacEncoder } from "./aacEncoder";
 import type { Files, FileType } from "./files";
-import { writeWav, type Render } from "./writeWav";
+import { throwIfAborted, writeWav, type Render } from "./writeWav";
 
 export type ExportOutcome = "shared" | "cancelled" | "noSpace" | "failed";
 
@@ -35,18 +35,19 @@ export async function exportAudio(
   const name = exportFileName(job.songName, job.format);
   const save = job.format === "wav" ? saveWav : saveM4a;
   try {
+    // An earlier export of the song would be replaced anyway, and its room may be needed.
+    await files.remove(name);
     if (!(await hasRoom(files, job))) return "noSpace";
     await save(services, name, { ...job, onProgress: inWholePercents(job.onProgress) });
-    if (job.signal.aborted) throw new Error("The export was aborted");
+    throwIfAborted(job.signal);
     await files.share(name, FILE_TYPES[job.format]);
     return "shared";
   } catch (error) {
+    const storageFull = files.isStorageFull(error);
     // What cannot be removed now goes at the next launch.
-    await files.remove(name).catch(() => {});
+    await Promise.allSettled([files.remove(name), files.remove(INTERMEDIATE_WAV)]);
     if (job.signal.aborted) return "cancelled";
-    // The system's encoders fail without saying why, so the storage is asked as well.
-    const full = files.isStorageFull(error) || !(await hasRoom(files, job).catch(() => true));
-    return full ? "noSpace" : "failed";
+    return storageFull ? "noSpace" : "failed";
   }
 }
 
@@ -67,23 +68,19 @@ async function saveWav({ files }: ExportServices, name: string, render: Render):
 async function saveM4a(services: ExportServices, name: string, render: Render): Promise<void> {
   const { files, aacEncoder } = services;
   const { signal, onProgress } = render;
-  try {
-    await files.remove(name);
-    await saveWav(services, INTERMEDIATE_WAV, {
-      ...render,
-      onProgress: (fraction) => onProgress(fraction * RENDER_SHARE),
-    });
-    if (signal.aborted) return;
-    await aacEncoder.encode({
-      wavName: INTERMEDIATE_WAV,
-      m4aName: name,
-      signal,
-      onProgress: (fraction) => onProgress(RENDER_SHARE + fraction * (1 - RENDER_SHARE)),
-    });
-    onProgress(1);
-  } finally {
-    await files.remove(INTERMEDIATE_WAV);
-  }
+  await saveWav(services, INTERMEDIATE_WAV, {
+    ...render,
+    onProgress: (fraction) => onProgress(fraction * RENDER_SHARE),
+  });
+  throwIfAborted(signal);
+  await aacEncoder.encode({
+    wavName: INTERMEDIATE_WAV,
+    m4aName: name,
+    signal,
+    onProgress: (fraction) => onProgress(RENDER_SHARE + fraction * (1 - RENDER_SHARE)),
+  });
+  await files.remove(INTERMEDIATE_WAV);
+  onProgress(1);
 }
 
 /** Each report redraws the sheet, so only those that change the figure get through. */

@@ -19,7 +19,7 @@ export interface Files {
   remove(name: string): Promise<void>;
   /** Resolves whether or not the user picks a destination: the system does not tell. */
   share(name: string, type: FileType): Promise<void>;
-  /** Whether an error from writing a file says that the storage is full. */
+  /** Whether full storage explains an error. To be asked before anything is removed. */
   isStorageFull(error: unknown): boolean;
   /** Empties the folder. It waits for a launch, since another app may still be reading a share. */
   clearExports(): void;

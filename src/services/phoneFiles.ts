@@ -4,6 +4,9 @@ import type { Files } from "./files";
 
 const FOLDER = "exports";
 
+/** A file system keeps some room for itself, so writes fail before the free space reads zero. */
+const NEARLY_FULL_BYTES = 50_000_000;
+
 /**
  * The name is escaped here because expo-file-system's own joining leaves "[", "]" and "^" as they
  * are, which Android's URI parser refuses.
@@ -34,7 +37,10 @@ export function createPhoneFiles(): Files {
     share: async (name, { mimeType, uti }) =>
       shareAsync(exportFile(name).uri, { mimeType, UTI: uti }),
 
-    isStorageFull: (error) => /No space left on device/.test(String(error)),
+    // Android names the cause. iOS words it in the user's language, so there the disk has to tell.
+    isStorageFull: (error) =>
+      String(error).includes("No space left on device") ||
+      Paths.availableDiskSpace < NEARLY_FULL_BYTES,
 
     clearExports() {
       try {

@@ -28,6 +28,11 @@ function startSlice(): Slice {
   };
 }
 
+/** React Native's signals lack the method of this name. */
+export function throwIfAborted(signal: AbortSignal): void {
+  if (signal.aborted) throw new Error("The export was aborted");
+}
+
 /** Streams a render into a WAV file through one chunk of memory. Rejects when it is aborted. */
 export async function writeWav(
   writer: FileWriter,
@@ -42,7 +47,7 @@ export async function writeWav(
     for (let taken = 0; taken < block.length;) {
       const gathered = done % CHUNK_FRAMES;
       const part = block.subarray(taken, taken + CHUNK_FRAMES - gathered);
-      encodePcm24(part, chunk.subarray(gathered * FRAME_BYTES));
+      encodePcm24(part, chunk, gathered * FRAME_BYTES);
       taken += part.length;
       done += part.length;
       if (done % CHUNK_FRAMES === 0) await writer.write(chunk);
@@ -52,10 +57,9 @@ export async function writeWav(
       await slice.nextTask;
       slice = startSlice();
     }
-    // React Native's signals have no `throwIfAborted`.
-    if (signal.aborted) throw new Error("The render was aborted");
+    throwIfAborted(signal);
   }
   if (done !== frames) throw new RangeError(`Rendered ${done} frames for a file of ${frames}`);
-  await writer.write(chunk.slice(0, (done % CHUNK_FRAMES) * FRAME_BYTES));
+  await writer.write(chunk.subarray(0, (done % CHUNK_FRAMES) * FRAME_BYTES));
   await writer.write(wavPadding(frames));
 }
