@@ -16,12 +16,8 @@ const SEVEN_PLUS_IS_MAJOR: readonly Language[] = ["pt", "es", "fr"];
 
 /** The mark describes the triad, and the figure is a statement of its own: "m" and "9" in Cm9. */
 function apart({ figure, verb, gap }: Term, mark: Mark): Term[] {
-  return figure
-    ? [
-        { mark, gap },
-        { figure, verb, gap: GAPS.none },
-      ]
-    : [{ mark, gap }];
+  const triad = { mark, gap };
+  return figure ? [triad, { figure, verb, gap: GAPS.none }] : [triad];
 }
 
 function isMinor(terms: readonly Term[]): boolean {
@@ -35,27 +31,30 @@ function altersTension({ figure, verb, gap }: Term, { before }: Context): boolea
   return extended || verb === "add" || gap >= GAPS.bracket;
 }
 
-function raised(term: Term, context: Context): Term[] {
-  const { before, language, doubt } = context;
-  const sevenPlus = SEVEN_PLUS_IS_MAJOR.includes(language);
-  // The plus of "7+9" may be either figure's.
-  const shared =
-    term.figure === 9 && !term.postfix && term.gap === GAPS.none && before.at(-1)?.figure === 7;
-  if (term.mark === "plus" && shared && doubt(language === "pt")) return [{ ...term, mark: "maj" }];
-  if (term.figure === 5 || altersTension(term, context)) return [{ ...term, mark: "sharp" }];
-  if (term.mark === "plus" && term.figure === 7) {
-    const usual = isMinor(before) || (!!term.postfix && sevenPlus);
-    if (doubt(usual)) return [{ ...term, mark: "maj" }];
-  }
-  return apart(term, "aug");
+function augmented(term: Term, context: Context): Term[] {
+  const ofFigure = term.figure === 5 || altersTension(term, context);
+  return ofFigure ? [{ ...term, mark: "sharp" }] : apart(term, "aug");
 }
 
-function dashed(term: Term, context: Context): Term[] {
+/** Beside a 7 a plus may make it major: C7+, Cm+7, and Brazil's C7+9. */
+function plus(term: Term, context: Context): Term[] {
+  const { figure, postfix = false, gap } = term;
+  const { before, language, doubt } = context;
+  const afterSeven = before.at(-1)?.figure === 7 && !postfix && gap === GAPS.none;
+  const majorSeventh =
+    figure === 7
+      ? doubt(isMinor(before) || (postfix && SEVEN_PLUS_IS_MAJOR.includes(language)))
+      : figure === 9 && afterSeven && doubt(language === "pt");
+  return majorSeventh ? [{ ...term, mark: "maj" }] : augmented(term, context);
+}
+
+/** A dash is a flat in Cm7-5 and C7-9, and only a hyphen in Am-7 and C6-9. */
+function minus(term: Term, context: Context): Term[] {
   const { figure, postfix } = term;
   if (!figure) return [term];
   const flattens = figure === 9 || figure === 13 || postfix;
-  const sixNine = context.before.at(-1)?.figure === 6;
-  if (figure === 5 || (flattens && !sixNine && altersTension(term, context))) {
+  const afterSix = context.before.at(-1)?.figure === 6;
+  if (figure === 5 || (flattens && !afterSix && altersTension(term, context))) {
     return [{ ...term, mark: "flat" }];
   }
   return postfix ? minor(term, context) : [{ ...term, mark: undefined }];
@@ -73,23 +72,24 @@ function minor(term: Term, context: Context): Term[] {
   return ofFigure ? [{ ...term, mark: "flat" }] : apart(term, "minor");
 }
 
-function major(term: Term, { before, after, language, doubt }: Context): Term[] {
-  const { mark, figure } = term;
+/** With no 7 to go with, "major" still means the seventh in CΔ, Cm(maj), Cmaj♯11 and perhaps Cmaj. */
+function impliesSeventh({ mark }: Term, { before, after, doubt }: Context): boolean {
+  if (mark === "delta" || isMinor(before)) return true;
+  const alone = before.length + after.length === 0;
+  return mark === "maj" && (alone ? doubt(false) : after[0]?.figure === 11);
+}
+
+function major(term: Term, context: Context): Term[] {
+  const { mark, figure, verb, postfix, gap } = term;
+  const { before, doubt } = context;
   const seventh: Term = { ...term, mark: "maj", figure: 7 };
-  if (!figure) {
-    const alone = before.length + after.length === 0;
-    const needsSeventh = isMinor(before) || (mark === "maj" && after[0]?.figure === 11);
-    const meansSeventh =
-      mark === "delta" || needsSeventh || (mark === "maj" && alone && doubt(false));
-    return meansSeventh ? [seventh] : apart(term, "major");
-  }
-  if (figure > 7 && term.gap === GAPS.with) return [{ ...term, mark: undefined }];
-  if (figure < 7 || term.verb === "add" || before.some((other) => other.figure === 7)) {
+  if (!figure) return impliesSeventh(term, context) ? [seventh] : apart(term, "major");
+  if (figure > 7 && gap === GAPS.with) return [{ ...term, mark: undefined }];
+  if (figure < 7 || verb === "add" || before.some((other) => other.figure === 7)) {
     return figure === 7 ? [seventh] : [{ ...term, mark: "natural" }];
   }
   // "Dur" names the third alone, and so may "mayor" in "Sol mayor séptima".
-  const spelledOut = mark === "major" && term.gap === GAPS.space && language !== "en";
-  const ofTriad = !term.postfix && (mark === "dur" || spelledOut) && doubt(mark === "dur");
+  const ofTriad = !postfix && (mark === "dur" || mark === "mayor") && doubt(mark === "dur");
   return ofTriad ? apart(term, "major") : [{ ...term, mark: "maj" }];
 }
 
@@ -108,26 +108,33 @@ function diminished(term: Term, context: Context): Term[] {
   return apart(withSeventh ? { ...term, figure: 7 } : term, "dim");
 }
 
-/** Brazil writes C7(9) for the dominant ninth, which leaves C9 for the added one. */
-function ninth(term: Term, { before, after, language, doubt }: Context): Term[] {
-  const onTriad = before.every(
-    ({ mark, figure }) => !figure && (mark === "minor" || mark === "major"),
-  );
-  if (term.verb || !onTriad || after.length > 0) return [term];
-  const added = doubt(language === "pt" || term.gap >= GAPS.bracket);
-  return [added ? { ...term, verb: "add" } : { ...term, gap: GAPS.none }];
+/** Alone on a triad, a 2, 4 or 9 may be an added tone instead of a suspension or a stack. */
+function loneFigure(term: Term, { before, after, language, doubt }: Context): Term[] {
+  const { mark, figure, verb, gap } = term;
+  const [triad, ...more] = before;
+  if (mark || verb || triad?.figure || more.length + after.length > 0) return [term];
+
+  const added: Term = { ...term, verb: "add" };
+  if (!triad && (figure === 2 || figure === 4)) return [doubt(false) ? added : term];
+  if (figure !== 9) return [term];
+  if (triad?.mark === "sus") return [doubt(false) ? { ...term, figure: 2 } : term];
+  if (triad && triad.mark !== "minor" && triad.mark !== "major") return [term];
+  // Brazil writes C7(9) for the dominant ninth, which leaves C9 for the added one.
+  return [doubt(language === "pt" || gap >= GAPS.bracket) ? added : { ...term, gap: GAPS.none }];
 }
 
 function plainly(term: Term, context: Context): Term[] {
   switch (term.mark) {
     case "plus":
+      return plus(term, context);
     case "aug":
-      return raised(term, context);
+      return augmented(term, context);
     case "minus":
-      return dashed(term, context);
+      return minus(term, context);
     case "minor":
       return minor(term, context);
     case "major":
+    case "mayor":
     case "maj":
     case "dur":
     case "delta":
@@ -150,7 +157,5 @@ export function applyConventions(terms: readonly Term[], language: Language, dou
   }
   return terms
     .flatMap((term, index, all) => plainly(term, around(all, index)))
-    .flatMap((term, index, all) =>
-      term.figure === 9 && !term.mark ? ninth(term, around(all, index)) : term,
-    );
+    .flatMap((term, index, all) => loneFigure(term, around(all, index)));
 }

@@ -14,7 +14,7 @@ const INSTRUMENT = "(?:charango|ronroco|guitar(?:ra|e)?|gitarre|violao|uk[ue]lel
 const WRAPPINGS = [
   OPENING,
   /^(?:(?:the|an?|el|un|o|um|le|der|ein) |l['’])?(?:chords?|acordes?|triad[ae]?|accords?(?: parfait)?|akkord|コード)[ :]*(?:(?:of|de|for) |d['’])?/i,
-  /^(?:the|an?|der|ein) (?=[A-H].*[ -](?:chord|akkord)$)(?!flat|dim|dom|aug|add|half)/i,
+  /^(?:[Tt]he|[Aa]n|a(?= .* chord$)|[Dd]er|[Ee]in) (?=[A-H])/,
   OPENING,
   CLOSING,
   new RegExp(
@@ -36,7 +36,7 @@ const BASS_NOTES = [
   /[ (,]+(?:con|com|avec) (.+?) (?:en el|al|no|a la) (?:bajo|baixo|basse)$/i,
   /[ (,/]+(?:(?:with|con|com|avec|mit) )?(?:bajo|baixo|basse|bass) (?:(?:en|em|de|on) )?(.+)$/i,
   /[ (,/]+([^ (,/]+) bass$/i,
-  / (?:over|sobre|sur|uber) (.+)$/i,
+  / (?:over|slash|sobre|sur|uber) (.+)$/i,
   /[ (・]*(?:on|オン)[ ・]?(.{1,8})$/i,
 ];
 

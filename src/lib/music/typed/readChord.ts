@@ -4,13 +4,13 @@ import type { PitchClass } from "../pitch";
 import { applyConventions } from "./conventions";
 import { type Doubt, everyReading } from "./doubt";
 import { settleMarks } from "./marks";
-import { nearestQuality } from "./nearestQuality";
+import { exactQuality, nearestQuality } from "./matchQuality";
 import { normalise } from "./normalise";
 import { GERMAN_B, isBareB, leadingNotes, type TypedNote } from "./noteNames";
 import { phrasesOf } from "./phrase";
 import { termsOf } from "./terms";
 import { GAPS, type Token, tokenise } from "./tokens";
-import { tonesOf } from "./tones";
+import { type Tone, tonesOf } from "./tones";
 
 export interface ChordReading {
   /** The best reading, then the other plausible ones. */
@@ -21,13 +21,20 @@ export interface ChordReading {
 }
 
 interface Candidate {
-  readonly chord: Chord;
-  readonly simplified: boolean;
+  readonly root: PitchClass;
+  readonly tones: readonly Tone[];
 }
 
-/** Words that happen to spell a chord, such as G on E. Typed as "GonE", it is one. */
-const ORDINARY_WORD =
-  /^(?:[BCDFGHbcdfgh]on(?:[aeg]|do?)|[Ll]amb|[Ss]om?|[Tt]im|[Aa]men|[DdRr][eo]mi)$/;
+/** Words that happen to spell a chord: "Fama" is not Fa major, nor "lamb" La♭ minor. */
+const ORDINARY_WORD = /^(?:.[aeiom]m[ai]|\w+(?:dos|non)|amen|halt|lamb|so[bm]?|tim|mi acorde)$/i;
+/** "Gone" and "among" are words too, except where G on E is the usual way to write G/E. */
+const WORD_WITH_ON = /^\w+on(?:[acdeg]|[ae]s|do)$/;
+
+function isOrdinaryWord(text: string, language: Language): boolean {
+  // A capital inside, as in "GonE", shows that a chord is meant.
+  if (!/^[A-Za-z][a-z ]+$/.test(text)) return false;
+  return ORDINARY_WORD.test(text) || (language !== "ja" && WORD_WITH_ON.test(text));
+}
 
 /** A letter o or a zero stands in for the ring, though "solo" and "mio" are only words. */
 function withRing(suffix: string, { naming }: TypedNote): string {
@@ -66,16 +73,19 @@ function candidatesOn(root: TypedNote, name: string, language: Language): Candid
     const smallMinor = mayBeSmallMinor(root, tokens) && doubt(language === "de");
     const terms = termsOf(settleMarks(smallMinor ? [minor, ...tokens] : tokens, writer, doubt));
     const tones = terms && tonesOf(applyConventions(terms, language, doubt));
-    if (!tones) return null;
-    const { quality, simplified } = nearestQuality(tones);
-    return { chord: { root: rootPitch(root, suffix, language, doubt), quality }, simplified };
+    return tones && { root: rootPitch(root, suffix, language, doubt), tones };
   });
 }
 
-function distinct(chords: readonly Chord[]): Chord[] {
-  return chords.filter(
-    (chord, index) => chords.findIndex((other) => sameChord(other, chord)) === index,
-  );
+/** An unlikely reading is worth offering only if it is exactly a known chord. */
+function alternatives(best: Chord, candidates: readonly Candidate[]): Chord[] {
+  const chords = [best];
+  for (const { root, tones } of candidates) {
+    const quality = exactQuality(tones);
+    const chord = quality && { root, quality };
+    if (chord && !chords.some((other) => sameChord(other, chord))) chords.push(chord);
+  }
+  return chords.slice(1);
 }
 
 /**
@@ -84,16 +94,16 @@ function distinct(chords: readonly Chord[]): Chord[] {
  */
 export function readChord(text: string, language: Language): ChordReading | null {
   const plain = normalise(text);
-  if (ORDINARY_WORD.test(plain)) return null;
+  if (isOrdinaryWord(plain, language)) return null;
 
   for (const { name, bassLeftOut } of phrasesOf(plain)) {
     const [best, ...others] = leadingNotes(name).flatMap((root) =>
       candidatesOn(root, name, language),
     );
     if (!best) continue;
-    const exact = others.filter(({ simplified }) => !simplified).map(({ chord }) => chord);
-    const offered = distinct(exact).filter((chord) => !sameChord(chord, best.chord));
-    return { chords: [best.chord, ...offered], bassLeftOut, simplified: best.simplified };
+    const exact = exactQuality(best.tones);
+    const chord = { root: best.root, quality: exact ?? nearestQuality(best.tones) };
+    return { chords: [chord, ...alternatives(chord, others)], bassLeftOut, simplified: !exact };
   }
   return null;
 }

@@ -11,9 +11,10 @@ export type FretsReading = { readonly frets: Frets } | { readonly problem: Frets
 
 const UNKNOWN_SIGN = /[^\dx ,;:.、。・·/|_()[\]{}<>「」【】"'‘’“”-]/u;
 /** A dash that cannot be a number's minus, and so shows that dashes part the frets. */
-const PARTING_DASH = /[\dx)]-|-(?![1-9])|^-\d+$/;
-/** One unbroken run, in which brackets may hold a high fret together: "8(10)988". */
-const COMPACT_RUN = /^[^\dx]*?((?:[\dx]|[([]\d\d?[)\]])+)[^\dx]*$/;
+const PARTING_DASH = /[\dx)]-|-(?![1-9])/;
+/** Unbroken runs, in which brackets may hold a high fret together: "8(10)988". */
+const RUNS = /(?:[([]\d\d?[)\]]|[\dx])+/g;
+const RUN_ENTRIES = /[([](\d\d?)[)\]]|[\dx]/g;
 
 /** Every way to cut a run into this many frets, joining two digits only into a fret that exists. */
 function cuts(run: readonly string[], count: number): string[][] {
@@ -28,9 +29,15 @@ function cuts(run: readonly string[], count: number): string[][] {
   ];
 }
 
+/** Frets with nothing between them, or five digits with a stray gap: "20 000", not "x 10 12". */
+function isCompact(text: string): boolean {
+  const runs = text.match(RUNS) ?? [];
+  return runs.length === 1 || (/\d{3}/.test(text) && runs.join("").length === COURSES.length);
+}
+
 function entriesOf(text: string): string[] {
-  const run = COMPACT_RUN.exec(text)?.[1]?.match(/\d\d(?=[)\]])|[\dx]/g);
-  if (!run) return text.match(PARTING_DASH.test(text) ? /\d+|x/g : /-?\d+|x/g) ?? [];
+  if (!isCompact(text)) return text.match(PARTING_DASH.test(text) ? /\d+|x/g : /-?\d+|x/g) ?? [];
+  const run = Array.from(text.matchAll(RUN_ENTRIES), ([entry, bracketed]) => bracketed ?? entry);
   const [only, rival] = cuts(run, COURSES.length);
   return only && !rival ? only : run;
 }

@@ -28,24 +28,31 @@ function allNotes(names: readonly string[]): TypedNote[] | null {
   return notes.length === names.length ? notes : null;
 }
 
+/** Capitals each start a note. Small letters are notes only where they climb by thirds. */
+function lettersOf(word: string): string[] {
+  return word.split(STACKED_THIRDS.includes(word.replace(/[#♭]/g, "")) ? /(?=[a-g])/ : /(?=[A-Z])/);
+}
+
 /** Notes with nothing between them: "ドミソ", "domisol", "CEbG", "ceg", but not "mire" or "cafe". */
 function runOf(word: string): TypedNote[] | null {
   const sung = runIn("solfege", word);
   if (sung && sung.length > 2) return sung;
-  return (
-    runIn("kana", word) ?? allNotes(word.split(STACKED_THIRDS.includes(word) ? "" : /(?=[A-Z])/))
-  );
+  // Between sung syllables the lengthening mark is a dash, so the シー of ソーシーレ is not C.
+  return runIn("kana", word) ?? runIn("kana", word.replace(/ー/g, "")) ?? allNotes(lettersOf(word));
+}
+
+/** The note with an accidental typed apart from it. After a letter, "b" and "bb" are new notes. */
+function alteredBy(word: string, note: TypedNote): TypedNote | null {
+  return note.naming !== "solfege" && soleNote(word) ? null : soleNote(`${note.text} ${word}`);
 }
 
 function notesOf(words: readonly string[]): TypedNote[] | null {
   const notes: TypedNote[] = [];
   for (const word of words) {
     const last = notes.at(-1);
-    const sung = last?.naming === "solfege";
-    // Among syllables a lone "e" is Portuguese for "and", and a lone "b" is a flat.
-    if (sung && word === "e") continue;
-    const altered =
-      last && (sung || !/^b/i.test(word) || word.length > 2) && soleNote(`${last.text} ${word}`);
+    // Among syllables a lone "e" is Portuguese for "and".
+    if (last?.naming === "solfege" && word === "e") continue;
+    const altered = last && alteredBy(word, last);
     if (altered) {
       notes.splice(-1, 1, altered);
       continue;

@@ -14,7 +14,7 @@ export interface Term {
 /** The marks that can qualify a figure, and the figure each stays with when it is between two. */
 // oxfmt-ignore
 const FAVOURITES: Partial<Record<Mark, Figure>> = {
-  major: 7, maj: 7, dur: 7, delta: 7, minor: 7,
+  major: 7, mayor: 7, maj: 7, dur: 7, delta: 7, minor: 7,
   dim: 5, ring: 5, aug: 5, sharp: 5, flat: 5, natural: 5, plus: 5, minus: 5,
 };
 

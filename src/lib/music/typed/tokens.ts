@@ -21,7 +21,9 @@ const IDIOMS: readonly (readonly [RegExp, string])[] = [
   // "7ma" and "9no" are Spanish ordinals only where the word ends.
   [/7(?=Ma|[mM][aA][jJ\d])/g, "7 "],
   [/9no(?= ?\d| [a-z]+$)/gi, "9 no"],
-  [/ful(?:ly|l)[ -]?dim[a-z]*$|vollvermindert$/i, "dim7"],
+  [/(?:fully?[ -]?dim[a-z]*|vollvermindert[a-z]*)(?:[ -]?(?:7|7th|seventh|sept))?/i, "dim7"],
+  [/(\d) (?:th|nd|rd|ta|na|i?eme)\b/gi, "$1"],
+  // Older charts call the sharp ninth a flat tenth.
   [/[b♭-]10/g, "#9"],
   [/^(7?)s(?=[24]$)/, "$1sus"],
   // These only join two words: "sétima e nona", but not "Am E7" or "Sol de mayo".

@@ -34,14 +34,15 @@ const FIGURES: readonly (readonly [Figure, string])[] = [
 ];
 
 /** Endings that make any number an ordinal: 7ª, 7ème, 7er. */
-const ORDINALS = ["", ..."th nd rd a .a da ra ta tima ima na va e ème ième er 度".split(" ")];
+const ORDINALS = ["", ..."th nd rd a .a da ra ta tima ima na  va e te  ème ième er 度".split(" ")];
 
 const MARKS = {
   /** Major or minor, by its case. */
   m: "m",
   minor: "mi min minor men menor mineur mineure minore moll mol マイナー マイナ モール 短",
-  major:
-    "major may mayor mai maior majeur majeure maggiore メジャー メジャ メージャー メイジャー 長",
+  major: "major メジャー メジャ メージャー メイジャー 長",
+  /** Follows its noun, so before a figure it may describe the root's triad. */
+  mayor: "may mayor mai maior majeur majeure maggiore",
   /** Says that the seventh is major, as its full form need not. */
   maj: "maj ma",
   /** Short for "major", or German's m before its j7. */

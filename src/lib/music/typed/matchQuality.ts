@@ -1,12 +1,8 @@
+import { cyclic } from "../../list";
 import { pitchesIn, type PitchSet, pitchSet } from "../pitch";
 import { CHORD_TYPES, QUALITIES, type Quality } from "../quality";
 import type { Tone } from "./tones";
 import type { Figure } from "./vocabulary";
-
-interface QualityMatch {
-  readonly quality: Quality;
-  readonly simplified: boolean;
-}
 
 /** How much of a chord's character goes with each tone. The rest are colour, and count one. */
 const LOSSES: Partial<Record<Figure, number>> = { 3: 8, 7: 5, 5: 4, 4: 3, 2: 2, 6: 2 };
@@ -25,13 +21,12 @@ function distance(wanted: readonly Tone[], offered: PitchSet): number {
   return loss + INTRUSION * pitchesIn(offered & ~setOf(wanted)).length;
 }
 
-/** The quality with exactly these tones, or else the one a player would put in its place. */
-export function nearestQuality(tones: readonly Tone[]): QualityMatch {
-  const exact = BY_TONES.get(setOf(tones.filter(({ omitted }) => !omitted)));
-  if (exact) return { quality: exact, simplified: false };
-  const nearest = QUALITIES.map((quality) => ({
-    quality,
-    away: distance(tones, CHORD_TYPES[quality].tones),
-  })).reduce((best, next) => (next.away < best.away ? next : best));
-  return { quality: nearest.quality, simplified: true };
+export function exactQuality(tones: readonly Tone[]): Quality | null {
+  return BY_TONES.get(setOf(tones.filter(({ omitted }) => !omitted))) ?? null;
+}
+
+/** The quality that a player would put in this chord's place. Ties go to the more common one. */
+export function nearestQuality(tones: readonly Tone[]): Quality {
+  const distances = QUALITIES.map((quality) => distance(tones, CHORD_TYPES[quality].tones));
+  return cyclic(QUALITIES, distances.indexOf(Math.min(...distances)));
 }
