@@ -1,5 +1,5 @@
-/** With less of the energy than this, the fundamental is trusted only in proportion. */
-const TRUSTED_SHARE = 0.1;
+/** With less of the energy, as in the trough of a beat, the fundamental is trusted only in part. */
+const TRUSTED_SHARE = 0.3;
 
 interface Phasor {
   real: number;
