@@ -35,11 +35,15 @@ const EARLY_DROP: Decibels = 3;
 const EARLY_TIME: Seconds = 0.08;
 
 /** A file ends once its steady decay has come this far, since every frame costs memory. */
-const KEPT_DECAY: Decibels = 30;
+const KEPT_DECAY: Decibels = 29;
 
 const PEAK: Decibels = -6;
-const OPENING_RMS: Decibels = -18;
-const OPENING = frames(0.2);
+const OPENING_RMS: Decibels = -19;
+const OPENING = frames(0.25);
+
+/** How much of an attack's excess or lack is corrected, and for how long. */
+const ATTACK_EVENING = 0.6;
+const ATTACK_TIME: Seconds = 0.03;
 
 /** A whole course, struck once and left to ring. */
 export function renderNote(recordings: Recordings, entry: NoteEntry): Signal {
@@ -64,7 +68,7 @@ export function renderNote(recordings: Recordings, entry: NoteEntry): Signal {
     filter(course, [...voice.body, ...TOUCH[entry.articulation], nail]),
     (time) => -decay * time - EARLY_DROP * (1 - Math.exp(-time / EARLY_TIME)),
   );
-  return levelled(endAt(fromAttack(ringing), duration));
+  return levelled(withEvenAttack(endAt(fromAttack(ringing), duration)));
 }
 
 /** Shorter strings die sooner: twice as fast two octaves up. */
@@ -72,9 +76,21 @@ function decayOf(voice: Voice, pitch: Midi): Decibels {
   return voice.decay * Math.sqrt(frequencyOf(pitch) / 440);
 }
 
-/** Takes differ in how sharp their attack is. Splitting the error keeps peak and loudness even. */
+/** Takes differ in how far their attack stands out, which would show from one fret to the next. */
+function withEvenAttack(note: Signal): Signal {
+  const correction = (peakError(note) - rmsError(note)) * ATTACK_EVENING;
+  return withEnvelope(note, (time) => correction * Math.exp(-time / ATTACK_TIME));
+}
+
+/** Splits what error is left between the peak and the loudness. */
 function levelled(note: Signal): Signal {
-  const peakError = PEAK - peakLevel(note);
-  const rmsError = OPENING_RMS - rmsLevel(note.subarray(0, OPENING));
-  return amplify(note, (peakError + rmsError) / 2);
+  return amplify(note, (peakError(note) + rmsError(note)) / 2);
+}
+
+function peakError(note: Signal): Decibels {
+  return PEAK - peakLevel(note);
+}
+
+function rmsError(note: Signal): Decibels {
+  return OPENING_RMS - rmsLevel(note.subarray(0, OPENING));
 }

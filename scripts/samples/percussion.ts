@@ -19,7 +19,7 @@ export function mutedHit(recordings: Recordings, { id, instrument, course }: Mut
   const string = { tone: [highPass(200), ...voice.body], ring: 0.05 };
   const slap = { tone: [highPass(700), lowPass(6000)], ring: 0.06 };
   return {
-    peak: -11,
+    peak: -8,
     layers: [
       { ...string, take: first, shift: pitch - first.pitch },
       { ...string, take: second, shift: pitch - second.pitch, level: -4, after: 0.0025 },
@@ -35,15 +35,15 @@ export function percussionHit(recordings: Recordings, entry: PercussionEntry): H
 const STROKES: Record<Percussion, (recordings: Recordings, shrink: Semitones) => Hit> = {
   // Only the nails and the slap. The app adds the chord's notes and chokes them.
   chasquido: (recordings, shift) => {
-    const nail = { shift, tone: [highPass(2500)], ring: 0.025, level: -5 };
+    const nail = { shift, tone: [highPass(2500), lowPass(9000)], ring: 0.025, level: -5 };
     return {
-      peak: -3,
+      peak: -2,
       layers: [
         { take: recordings["Closed Slap"], shift, tone: [highPass(900)], ring: 0.12 },
         {
           take: recordings.Cabasa,
-          shift: shift - 9,
-          tone: [highPass(1500)],
+          shift: shift - 13,
+          tone: [highPass(1500), lowPass(7000)],
           ring: 0.12,
           level: -2,
         },
@@ -55,7 +55,7 @@ const STROKES: Record<Percussion, (recordings: Recordings, shrink: Semitones) =>
   },
   // The woodblock is the knuckle on the top, and the bongo the air in the body.
   golpe: (recordings, shift) => ({
-    peak: -2,
+    peak: -1.5,
     layers: [
       { take: recordings["Low Woodblock"], shift: shift - 10, tone: [lowPass(3000)], ring: 0.1 },
       { take: recordings["Low Bongo"], shift: shift - 3, tone: [lowPass(900)], ring: 0.18 },
@@ -63,7 +63,7 @@ const STROKES: Record<Percussion, (recordings: Recordings, shrink: Semitones) =>
   }),
   // The bongo is the palm's thud, and the rim the strings meeting the frets.
   tapa: (recordings, shift) => ({
-    peak: -5,
+    peak: -3,
     layers: [
       { take: recordings["Low Bongo"], shift: shift - 7, tone: [lowPass(600)], ring: 0.11 },
       {

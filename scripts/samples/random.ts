@@ -5,7 +5,7 @@ import type { SampleId } from "../../src/lib/sound/samples";
 
 export type Between = (low: number, high: number) => number;
 
-/** Each sample is seeded by its id, so that changing one recipe leaves the other files as they are. */
+/** Each sample is seeded by its id, so that changing one recipe leaves the other files alone. */
 export function seededBy(id: SampleId): Between {
   const generator = mersenne(createHash("sha256").update(id).digest().readInt32BE());
   return (low, high) => low + (high - low) * uniformFloat64(generator);

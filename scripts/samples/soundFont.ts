@@ -24,7 +24,7 @@ const NAMES = [
   "Low Woodblock",
 ] as const;
 
-export type RecordingName = (typeof NAMES)[number];
+type RecordingName = (typeof NAMES)[number];
 
 export interface Recording {
   readonly signal: Signal;

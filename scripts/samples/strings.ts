@@ -15,7 +15,7 @@ import {
   type Signal,
 } from "./signal";
 import { NYLON, type Recording, type Recordings } from "./soundFont";
-import { filter, highPass, highShelf, transpose } from "./sox";
+import { bell, filter, highPass, highShelf, transpose } from "./sox";
 import { sustain } from "./sustain";
 import type { Voice } from "./voices";
 
@@ -23,7 +23,7 @@ import type { Voice } from "./voices";
 const SPARE: Seconds = 0.02;
 
 /** A string stopped high up has few overtones, but a recording sped up keeps all of its own. */
-const DULLING_PER_SEMITONE: Decibels = 0.6;
+const DULLING_PER_SEMITONE: Decibels = 0.5;
 
 /** The nylon recording that suits `pitch` best, other than one that is already `taken`. */
 export function takeFor(
@@ -43,10 +43,12 @@ export function pluck(take: Recording, voice: Voice, pitch: Midi, duration: Seco
   const shift = pitch - take.pitch;
   const held = sustain(take, duration * 2 ** (shift / 12) + SPARE);
   const fundamental = frequencyOf(pitch);
+  const dulling = DULLING_PER_SEMITONE * Math.max(0, shift - voice.shrink);
   const string = filter(transpose(held, take.rate, shift), [
     // The thump of the guitar's body rises with the shift, until it is heard as a second note.
     highPass(fundamental / 2),
-    highShelf(fundamental * 2, -DULLING_PER_SEMITONE * Math.max(0, shift - voice.shrink)),
+    bell(fundamental, dulling),
+    highShelf(fundamental * 2, -dulling),
   ]);
   return fromAttack(amplify(string, -rmsLevel(string)));
 }

@@ -7,7 +7,7 @@ const LEVEL_STEP: Seconds = 0.04;
 
 /**
  * A plucked string that holds its level for `duration`, at the recording's own rate. Transposing
- * speeds a recorded decay up, so it is taken out here and the instrument's own is put on afterwards.
+ * speeds a recorded decay up, so it is taken out here and the instrument's own is put on later.
  */
 export function sustain(recording: Recording, duration: Seconds): Signal {
   const { start, end } = recording.loop;
@@ -36,7 +36,7 @@ function interpolate(levels: readonly Decibels[], position: number): Decibels {
   return before + (after - before) * (within % 1);
 }
 
-/** Blends the loop into the cycles that lead up to it. Any step at the seam would repeat as a buzz. */
+/** Blends the loop into the cycles that lead up to it. A step at the seam would buzz. */
 function seamless(signal: Signal, start: number, end: number): Signal {
   const length = end - start;
   const leadUp = signal.subarray(start - length, start);

@@ -16,12 +16,12 @@ export interface Voice {
 export const VOICES: Record<Instrument, Voice> = {
   charango: {
     shrink: 5,
-    body: [bell(480, 6), bell(1300, -4, 2), lowPass(12_000)],
-    decay: 20,
+    body: [bell(500, 6), bell(1150, -6, 1.3), highShelf(7000, -5), lowPass(12_000)],
+    decay: 21,
   },
   ronroco: {
     shrink: 2,
-    body: [bell(340, 6), bell(1100, -3, 2), highShelf(2500, -4), lowPass(9000)],
-    decay: 16,
+    body: [bell(370, 6), bell(1000, -4, 1.3), highShelf(2500, -4), lowPass(9000)],
+    decay: 17,
   },
 };
