@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { readdirSync } from "node:fs";
+import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 import { AndroidConfig } from "expo/config-plugins";
 
@@ -37,7 +37,10 @@ function libraryManifests(checkout: string): Promise<Manifest[]> {
   return Promise.all(
     readdirSync(checkout, { recursive: true, encoding: "utf8" })
       .filter((file) => LIBRARY_MANIFEST.test(file.replaceAll(path.sep, "/")))
-      .map((file) => readAndroidManifestAsync(path.join(checkout, file))),
+      .map((file) => path.join(checkout, file))
+      // Expo's reader refuses an empty manifest, which Gradle accepts.
+      .filter((file) => readFileSync(file, "utf8").includes("<uses-permission"))
+      .map(readAndroidManifestAsync),
   );
 }
 
