@@ -6,6 +6,7 @@ import { version } from "./package.json";
 import english from "./src/locales/native/en.json";
 
 const APP_ID = "app.kirki.charango";
+const ICON_GROUND = "#111111";
 const NATIVE_LOCALES = "src/locales/native";
 
 const RELEASE_MANIFEST = `<manifest xmlns:android="http://schemas.android.com/apk/res/android" xmlns:tools="http://schemas.android.com/tools">
@@ -39,6 +40,7 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
     name: "Kirki",
     slug: "kirki",
     version,
+    icon: "./assets/icon.png",
     orientation: "default",
     userInterfaceStyle: "automatic",
     locales: Object.fromEntries(
@@ -47,6 +49,7 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
     ios: { bundleIdentifier: APP_ID, supportsTablet: true },
     android: {
       package: APP_ID,
+      adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: ICON_GROUND },
       allowBackup: false,
       blockedPermissions: [
         "android.permission.READ_EXTERNAL_STORAGE",
@@ -54,8 +57,12 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
         "android.permission.VIBRATE",
       ],
     },
-    web: { name: "Kirki: Charango Chord Palette" },
+    web: { name: "Kirki: Charango Chord Palette", favicon: "./assets/favicon.png" },
     plugins: [
+      [
+        "expo-splash-screen",
+        { image: "./assets/splash-icon.png", imageWidth: 200, backgroundColor: ICON_GROUND },
+      ],
       ["expo-localization", { supportedLocales: languages }],
       [
         "react-native-audio-api",
