@@ -62,3 +62,7 @@ export function readNumber(text: string): number | null {
     .replace(/^[−ー–]/, "-");
   return /^[+-]?(\d+(\.\d*)?|\.\d+)$/.test(plain) ? Number(plain) : null;
 }
+
+export function signed(value: number): string {
+  return value < 0 ? String(value) : `+${value}`;
+}

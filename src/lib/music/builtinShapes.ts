@@ -8,11 +8,9 @@ import { fretsSchema, instrumentSchema, pitchClassSchema, qualitySchema } from "
 import type { Shape } from "./shape";
 
 /** Stored in charango terms. Its name on a ronroco or under a capo is derived. */
-export interface BuiltinShape extends Shape {
+interface BuiltinShape extends Shape {
   readonly builtin: true;
   readonly chord: Chord;
-  /** One of the first-position grips that published charts agree on. */
-  readonly open: boolean;
 }
 
 const bundledShape = z.object({
@@ -57,7 +55,16 @@ export function shapesFor(sounding: Chord, setup: Setup): readonly BuiltinShape[
   return BY_CHORD.get(chordKey(onCharango(sounding, setup))) ?? [];
 }
 
-/** The easiest grip for a chord. The library prints no rare qualities, so those are searched for. */
+/** As `shapesFor`, but a rare chord that the library does not print gets its easiest grip. */
+export function anyShapesFor(sounding: Chord, setup: Setup): readonly BuiltinShape[] {
+  const printed = shapesFor(sounding, setup);
+  if (printed.length > 0) return printed;
+  const chord = onCharango(sounding, setup);
+  return easiestGrips(chord)
+    .slice(0, 1)
+    .map((frets) => ({ id: null, name: "", chord, instrument: "charango", frets, builtin: true }));
+}
+
 export function bestGrip(sounding: Chord, setup: Setup): Frets | undefined {
-  return shapesFor(sounding, setup)[0]?.frets ?? easiestGrips(onCharango(sounding, setup))[0];
+  return anyShapesFor(sounding, setup)[0]?.frets;
 }

@@ -1,7 +1,7 @@
 import { cyclic } from "../list";
 import { type Chord, chordSet } from "./chord";
-import { type Key, type Mode, signatureOf, triadsOf } from "./key";
-import { pitchClass, pitchSet } from "./pitch";
+import { type Key, type Mode, scaleSet, signatureOf, triadsOf } from "./key";
+import { pitchClass } from "./pitch";
 import { CHORD_TYPES, hasIntervals, type Quality } from "./quality";
 import { spellRoot } from "./spelling";
 
@@ -49,8 +49,7 @@ export function degreeOf(chord: Chord, key: Key): Degree {
   const isFifth = chord.root === pitchClass(key.tonic + 7);
   // Any major chord on the fifth is the key's dominant, though minor keys lack its third.
   const belongs =
-    (chordSet(chord) & ~pitchSet(triads.map(({ root }) => root))) === 0 ||
-    (isFifth && hasIntervals(chord.quality, "3M"));
+    (chordSet(chord) & ~scaleSet(key)) === 0 || (isFifth && hasIntervals(chord.quality, "3M"));
 
   const target = belongs ? null : tonicised(chord, triads);
   if (target) return { label: `V${figure(chord.quality)}/${target}`, role: "secondary" };

@@ -11,6 +11,13 @@ export function fretOf(frets: Frets, course: Course): number {
   return frets[COURSES.length - course] ?? MUTED;
 }
 
+export const ALL_OPEN: Frets = COURSES.map(() => 0);
+export const ALL_MUTED: Frets = COURSES.map(() => MUTED);
+
+export function withFret(frets: Frets, course: Course, fret: number): Frets {
+  return COURSES.map((each) => (each === course ? fret : fretOf(frets, each)));
+}
+
 export function sameFrets(a: Frets, b: Frets): boolean {
   return a.every((fret, index) => fret === b[index]);
 }

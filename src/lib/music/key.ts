@@ -1,7 +1,15 @@
 import { majorKey, minorKey } from "@tonaljs/key";
 import { cyclic } from "../list";
 import { type Chord, transposeChord } from "./chord";
-import { PITCH_CLASSES, type PitchClass, pitchClass, type Semitones } from "./pitch";
+import {
+  PITCH_CLASSES,
+  type PitchClass,
+  pitchClass,
+  type PitchSet,
+  pitchSet,
+  type Semitones,
+  transposeSet,
+} from "./pitch";
 import type { Quality } from "./quality";
 
 export const MODES = ["major", "minor"] as const;
@@ -45,6 +53,10 @@ export function sameKey(a: Key, b: Key): boolean {
   return a.tonic === b.tonic && a.mode === b.mode;
 }
 
+export function transposeKey({ tonic, mode }: Key, by: Semitones): Key {
+  return { tonic: pitchClass(tonic + by), mode };
+}
+
 export function relativeMajor({ tonic, mode }: Key): PitchClass {
   return mode === "major" ? tonic : pitchClass(tonic + 3);
 }
@@ -81,8 +93,21 @@ function inKey(recipe: Recipe, { tonic, mode }: Key): Chord[] {
   return recipe[mode].map(([root, quality]) => transposeChord({ root, quality }, tonic));
 }
 
+export function tonicChord({ tonic, mode }: Key): Chord {
+  return { root: tonic, quality: mode === "major" ? "maj" : "m" };
+}
+
 export function triadsOf(key: Key): Chord[] {
   return inKey(TRIADS, key);
+}
+
+const SCALES_ON_C: Record<Mode, PitchSet> = {
+  major: pitchSet(TRIADS.major.map(([root]) => root)),
+  minor: pitchSet(TRIADS.minor.map(([root]) => root)),
+};
+
+export function scaleSet({ tonic, mode }: Key): PitchSet {
+  return transposeSet(SCALES_ON_C[mode], tonic);
 }
 
 /** The ten chords that fill a palette. */

@@ -5,16 +5,20 @@ import { pitchClass, type Semitones } from "./pitch";
 
 /** A named grip, built in or the user's own. */
 export interface Shape {
-  readonly id: string;
+  /** Null for a grip that was worked out for a rare chord, and is stored nowhere. */
+  readonly id: string | null;
   readonly name: string;
   /** What it gives on its own instrument with no capo; null when it fits no chord. */
   readonly chord: Chord | null;
   readonly instrument: Instrument;
   readonly frets: Frets;
   readonly builtin: boolean;
+  /** One of the first-position grips that published charts agree on. */
+  readonly open?: boolean;
 }
 
 export interface UserShape extends Shape {
+  readonly id: string;
   readonly builtin: false;
   /** Milliseconds since 1970. */
   readonly savedAt: number;
@@ -27,4 +31,8 @@ export function shapeShift(shape: Pick<Shape, "instrument">, setup: Setup): Semi
 
 export function soundingChord(shape: Shape, setup: Setup): Chord | null {
   return shape.chord && transposeChord(shape.chord, shapeShift(shape, setup));
+}
+
+export function isUserShape(shape: Shape): shape is UserShape {
+  return !shape.builtin;
 }

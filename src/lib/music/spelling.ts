@@ -8,11 +8,18 @@ import {
 } from "@tonaljs/note";
 import { cyclic } from "../list";
 import type { Chord } from "./chord";
-import { COURSES, type Instrument, openPitch } from "./instrument";
+import { COURSES, type Instrument, openPitch, type Setup } from "./instrument";
 import { type Key, signatureOf, TONICS } from "./key";
-import type { PitchClass, Semitones } from "./pitch";
-import { pitchClass } from "./pitch";
+import {
+  type Midi,
+  type PitchClass,
+  pitchClass,
+  pitchesIn,
+  type PitchSet,
+  type Semitones,
+} from "./pitch";
 import { CHORD_TYPES, hasIntervals, type Quality } from "./quality";
+import { type Shape, soundingChord } from "./shape";
 
 export interface SpelledNote {
   readonly pitch: PitchClass;
@@ -58,6 +65,19 @@ export function chordNotes(chord: Chord, key: Key): SpelledNote[] {
   });
 }
 
+/** "A C E": the notes of a grip, in its chord's order and spelling when it has one. */
+export function spellNotes(notes: PitchSet, chord: Chord | null, key: Key): string {
+  const names = chord
+    ? chordNotes(chord, key).flatMap(({ pitch, name }) => (notes & (1 << pitch) ? name : []))
+    : pitchesIn(notes).map((pitch) => noteName(pitch, key));
+  return names.join(" ");
+}
+
+/** A pitch as a tuner shows it. */
+export function pitchName(pitch: Midi): { letter: string; octave: number } {
+  return { letter: engrave(letterOf(fromMidiSharps(pitch))), octave: Math.floor(pitch / 12) - 1 };
+}
+
 export function tonicName({ tonic, mode }: Key): string {
   return engrave(cyclic(TONICS[mode], tonic));
 }
@@ -70,4 +90,10 @@ export function keySymbol(key: Key): string {
 /** The open courses, as in "D G B E B". */
 export function tuningName(instrument: Instrument): string {
   return COURSES.map((course) => letterOf(fromMidi(openPitch(instrument, course)))).join(" ");
+}
+
+/** The user's shapes go by the name they were given, and built-ins by the chord that they sound. */
+export function shapeTitle(shape: Shape, setup: Setup, key: Key): string {
+  const chord = soundingChord(shape, setup);
+  return shape.builtin && chord ? chordName(chord, key) : shape.name;
 }

@@ -53,3 +53,17 @@ export function stepsPerBar(division: Division): number {
 export function stepTicks(division: Division): Ticks {
   return beatTicks(division.meter) / stepsPerBeat(division);
 }
+
+/** Swing delays every second step, so it needs a beat that divides into pairs. */
+export function canSwing(division: Division): boolean {
+  return stepsPerBeat(division) % 2 === 0;
+}
+
+/** The start of the bar or beat, given as its length, that holds the tick. */
+export function snapDown(tick: Ticks, unit: Ticks): Ticks {
+  return Math.floor(tick / unit) * unit;
+}
+
+export function snapNearest(tick: Ticks, unit: Ticks): Ticks {
+  return Math.round(tick / unit) * unit;
+}

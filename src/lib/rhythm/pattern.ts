@@ -11,6 +11,11 @@ export type Genre = (typeof GENRES)[number];
 export const STROKES = ["down", "up", "repique", "chasquido", "golpe", "tapa", "rest"] as const;
 export type Stroke = (typeof STROKES)[number];
 
+/** A golpe is on the body and a tapa on every string, so only the others can be partial. */
+export function crossesCourses(stroke: Stroke): boolean {
+  return stroke !== "golpe" && stroke !== "tapa" && stroke !== "rest";
+}
+
 /** Five bits, with course 1 as the lowest. */
 export type CourseMask = number;
 export const ALL_COURSES: CourseMask = 0b11111;

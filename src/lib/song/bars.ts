@@ -1,8 +1,9 @@
+import { clamp } from "../limits";
 import { barTicks, beatTicks, EIGHTH, type Meter, type Ticks } from "../rhythm/meter";
 import { samePattern } from "../rhythm/pattern";
 import { clearChords, growTo, placeChord, placePattern } from "./sequence";
-import type { BarRange, PatternEvent, Song } from "./song";
-import { endOf, songTicks, within } from "./timeline";
+import type { BarRange, Song } from "./song";
+import { endOf, latestAt, loopOf, songTicks, within } from "./timeline";
 
 /**
  * Moves every event by a mapping of ticks that keeps their order. Chords squeezed to nothing go, and
@@ -67,10 +68,6 @@ export function deleteBar(song: Song, bar: number): Song {
   };
 }
 
-function playingAt(song: Song, tick: Ticks): PatternEvent | undefined {
-  return song.patternLane.filter(({ start }) => start <= tick).at(-1);
-}
-
 /** Repeats the bars right after themselves, with their chords and their changes of pattern. */
 export function duplicateBars(song: Song, range: BarRange): Song {
   const from = range.start * barTicks(song.meter);
@@ -79,8 +76,8 @@ export function duplicateBars(song: Song, range: BarRange): Song {
   for (const event of within(song.chordLane, from, to)) {
     copy = placeChord(copy, event.cardId, { ...event, start: event.start + to - from });
   }
-  const opening = playingAt(song, from);
-  const carried = playingAt(song, to - 1);
+  const opening = latestAt(song.patternLane, from);
+  const carried = latestAt(song.patternLane, to - 1);
   if (opening && carried && !samePattern(opening.pattern, carried.pattern)) {
     copy = placePattern(copy, opening.pattern, to);
   }
@@ -129,4 +126,12 @@ export function changeMeter(song: Song, meter: Meter): Song {
     return bar * after + (placed[offsets.indexOf(tick % before)] ?? 0);
   });
   return { ...moved, meter };
+}
+
+/** Moves one end of the loop to a bar line. The other end gives way if it has to. */
+export function moveLoopEdge(song: Song, edge: keyof BarRange, bar: number): Song {
+  const { start, end } = loopOf(song);
+  const first = edge === "start" ? clamp(bar, { min: 0, max: song.bars - 1 }) : start;
+  const last = edge === "end" ? clamp(bar, { min: 1, max: song.bars }) : Math.max(end, first + 1);
+  return { ...song, loop: { start: Math.min(first, last - 1), end: last } };
 }

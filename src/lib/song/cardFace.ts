@@ -1,9 +1,9 @@
 import { type Chord, transposeChord, voices } from "../music/chord";
 import { type Degree, degreeOf } from "../music/degree";
 import { sameFrets, slide, soundingSet } from "../music/frets";
-import { pitchClass, pitchesIn } from "../music/pitch";
-import { type Shape, shapeShift, soundingChord } from "../music/shape";
-import { chordName, noteName } from "../music/spelling";
+import { transposeKey } from "../music/key";
+import { type Shape, shapeShift, soundingChord, type UserShape } from "../music/shape";
+import { chordName, spellNotes } from "../music/spelling";
 import type { ChordCard, Song } from "./song";
 import { wantedNotes } from "./voicing";
 
@@ -19,7 +19,7 @@ export interface CardFace {
   readonly degree: Degree | null;
   /** Under a capo, the chord that the grip gives without one. */
   readonly gripName: string | null;
-  readonly own: { readonly shape: Shape; readonly fit: Fit } | null;
+  readonly own: { readonly shape: UserShape; readonly fit: Fit } | null;
 }
 
 type Context = Pick<Song, "key" | "setup">;
@@ -41,20 +41,21 @@ function isSlideOf(card: ChordCard, shape: Shape): boolean {
 }
 
 function soundName(card: ChordCard, chord: Chord | null, { key, setup }: Context): string {
-  if (chord) return chordName(chord, key);
-  return pitchesIn(soundingSet(card.frets, setup))
-    .map((pitch) => noteName(pitch, key))
-    .join(" ");
+  return chord ? chordName(chord, key) : spellNotes(soundingSet(card.frets, setup), null, key);
 }
 
-export function cardFace(card: ChordCard, song: Context, userShapes: readonly Shape[]): CardFace {
+export function cardFace(
+  card: ChordCard,
+  song: Context,
+  userShapes: readonly UserShape[],
+): CardFace {
   const { key, setup } = song;
   const shape = card.origin && userShapes.find(({ id }) => id === card.origin?.shapeId);
   const own = shape ? { shape, fit: fitOf(card, shape, song) } : null;
   const chord = own?.fit === "stuck" ? soundingChord(own.shape, setup) : card.chord;
   const soundsAsSaved =
     own?.fit === "exact" || (own?.fit === "stuck" && shapeShift(own.shape, setup) === 0);
-  const gripKey = { ...key, tonic: pitchClass(key.tonic - setup.capo) };
+  const gripKey = transposeKey(key, -setup.capo);
   return {
     title: soundsAsSaved ? own.shape.name : soundName(card, chord, song),
     degree: chord && degreeOf(chord, key),

@@ -2,7 +2,7 @@ import { LIMITS } from "../limits";
 import { nextId } from "../list";
 import type { Shape } from "../music/shape";
 import { Refusal } from "../refusal";
-import type { Card, CardId, Song, Voicing } from "./song";
+import type { Card, CardId, ChordCard, Song, Voicing } from "./song";
 import { playsShape, voicingOfShape } from "./voicing";
 
 function append(song: Song, card: Card): Song {
@@ -40,7 +40,7 @@ export function moveCard(song: Song, id: CardId, to: number): Song {
 }
 
 /** How often the sequence plays the card. */
-export function cardUses(song: Song, id: CardId): number {
+export function cardUses(song: Pick<Song, "chordLane">, id: CardId): number {
   return song.chordLane.filter(({ cardId }) => cardId === id).length;
 }
 
@@ -51,4 +51,14 @@ export function removeCard(song: Song, id: CardId): Song {
     cards: song.cards.filter((card) => card.id !== id),
     chordLane: song.chordLane.filter(({ cardId }) => cardId !== id),
   };
+}
+
+/** The first chords of the sequence or, while nothing is sequenced, of the palette. */
+export function openingCards({ cards, chordLane }: Song, count: number): ChordCard[] {
+  const played = chordLane
+    .filter(({ cardId }, index) => cardId !== chordLane[index - 1]?.cardId)
+    .flatMap(({ cardId }) => cards.find(({ id }) => id === cardId) ?? []);
+  return (played.length > 0 ? played : cards)
+    .filter((card) => card.type === "chord")
+    .slice(0, count);
 }

@@ -38,9 +38,9 @@ export function removeChord(song: Song, id: number): Song {
   return { ...song, chordLane: song.chordLane.filter((event) => event.id !== id) };
 }
 
-/** Moves or resizes a chord. */
-export function reshapeChord(song: Song, event: ChordEvent, span: Span): Song {
-  return writeChord(removeChord(song, event.id), event.cardId, span);
+/** Puts a moved or resized chord in place of the one with its id. */
+export function reshapeChord(song: Song, event: ChordEvent): Song {
+  return writeChord(removeChord(song, event.id), event.cardId, event);
 }
 
 export function placePattern(song: Song, pattern: PatternRef, start: Ticks): Song {

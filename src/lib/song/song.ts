@@ -120,6 +120,6 @@ export function chordOf(card: Card): Chord | null {
   return card.type === "chord" ? card.chord : null;
 }
 
-export function paletteChords(song: Song): Chord[] {
+export function paletteChords(song: Pick<Song, "cards">): Chord[] {
   return song.cards.flatMap((card) => chordOf(card) ?? []);
 }

@@ -16,6 +16,10 @@ export function choosePattern(song: Song, pattern: Pattern): Song {
   return { ...song, activePattern: refOf(pattern), meter };
 }
 
+export function choosePatternAndTempo(song: Song, pattern: Pattern): Song {
+  return { ...choosePattern(song, pattern), tempo: pattern.tempo ?? song.tempo };
+}
+
 export function hasSlot(song: Pick<Song, "focusSlots">, pattern: PatternRef): boolean {
   return song.focusSlots.some((slot) => samePattern(slot, pattern));
 }

@@ -38,15 +38,42 @@ export function visibleChords(song: Length & Pick<Song, "chordLane">): ChordEven
 }
 
 /** Each pattern event with how long it lasts: until the next one, or the end of the song. */
-export function patternSpans(song: Length & Pick<Song, "patternLane">): (PatternEvent & Span)[] {
-  const end = songTicks(song);
-  const spans = song.patternLane.map((event, index) => ({
+export function patternSpans(lane: readonly PatternEvent[], end: Ticks): (PatternEvent & Span)[] {
+  const spans = lane.map((event, index) => ({
     ...event,
-    length: (song.patternLane[index + 1]?.start ?? end) - event.start,
+    length: (lane[index + 1]?.start ?? end) - event.start,
   }));
   return within(spans, 0, end);
 }
 
 export function inTimeOrder<T extends { readonly start: Ticks }>(events: T[]): T[] {
   return events.sort((a, b) => a.start - b.start);
+}
+
+/** The last event of a lane that starts at or before the tick. Playback asks this at every tick. */
+export function latestAt<T extends { readonly start: Ticks }>(
+  lane: readonly T[],
+  tick: Ticks,
+): T | undefined {
+  let low = 0;
+  let high = lane.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if ((lane[middle]?.start ?? Infinity) <= tick) low = middle + 1;
+    else high = middle;
+  }
+  return lane[low - 1];
+}
+
+export function chordAt(song: Pick<Song, "chordLane">, tick: Ticks): ChordEvent | undefined {
+  const event = latestAt(song.chordLane, tick);
+  return event && tick < endOf(event) ? event : undefined;
+}
+
+/** The silences between two ticks. */
+export function gapsBetween(spans: readonly Span[], from: Ticks, to: Ticks): Span[] {
+  const filled = within(spans, from, to);
+  return [from, ...filled.map(endOf)]
+    .map((start, index) => ({ start, length: (filled[index]?.start ?? to) - start }))
+    .filter(({ length }) => length > 0);
 }

@@ -4,9 +4,10 @@ import { sameFrets } from "../music/frets";
 import { withoutCapo } from "../music/instrument";
 import { pitchClass } from "../music/pitch";
 import { type Shape, shapeShift, type UserShape } from "../music/shape";
+import { uniqueName } from "../text";
 import { type Library, mapSongs } from "./library";
 import { chordCard, removeCard } from "./palette";
-import type { Card, ChordCard, Origin, Song } from "./song";
+import type { Card, ChordCard, Origin, Song, Stamp } from "./song";
 import { regrip, voicingOfChord } from "./voicing";
 
 function cameFrom(card: Card, shapeId: string): card is ChordCard & { origin: Origin } {
@@ -17,8 +18,20 @@ export function usesShape(song: Song, shapeId: string): boolean {
   return song.cards.some((card) => cameFrom(card, shapeId));
 }
 
+export function songsUsingShape({ songs }: Pick<Library, "songs">, shapeId: string): Song[] {
+  return songs.filter((song) => usesShape(song, shapeId));
+}
+
+export function copyOfShape({ shapes }: Library, shape: UserShape, { id, now }: Stamp): UserShape {
+  const name = uniqueName(
+    shape.name,
+    shapes.map((other) => other.name),
+  );
+  return { ...shape, id, name, savedAt: now };
+}
+
 /** Cards made from the shape take its new grip and chord, as far transposed as they were. */
-function followEdit(song: Song, before: Shape, shape: Shape, shapes: readonly Shape[]): Song {
+function followEdit(song: Song, before: Shape, shape: UserShape, shapes: readonly Shape[]): Song {
   if (!usesShape(song, shape.id)) return song;
   // Filing a grip under the other instrument renames it. It does not move it along the neck.
   const refiled = shapeShift(before, withoutCapo(shape.instrument));

@@ -12,7 +12,7 @@ export function voicingOfShape(shape: Shape, setup: Setup): Voicing {
   return {
     chord: soundingChord(shape, setup),
     frets: shape.frets,
-    origin: { shapeId: shape.id, shift: shapeShift(shape, setup) },
+    origin: shape.id === null ? null : { shapeId: shape.id, shift: shapeShift(shape, setup) },
   };
 }
 

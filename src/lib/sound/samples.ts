@@ -4,6 +4,7 @@ import type { Course, Instrument } from "../music/instrument";
 export type SampleId = string;
 
 export const SAMPLE_RATE = 48_000;
+export const SAMPLED_A4_HZ = 440;
 
 /** Downstrokes reach fret 12 under capo 7. Upstrokes have recordings of their own only this far. */
 export const LAST_SAMPLED_FRET = { down: 19, up: 9 } as const;

@@ -1,0 +1,86 @@
+import { type Chord, chordSet, essentialSet } from "./chord";
+import { type Key, scaleSet } from "./key";
+import { PITCH_CLASSES, type PitchClass, pitchClass, pitchesIn, type PitchSet } from "./pitch";
+import { CHORD_TYPES, type Familiarity, hasIntervals, QUALITIES } from "./quality";
+
+export type Omission = "none" | "fifth" | "root";
+
+export interface Naming {
+  readonly chord: Chord;
+  readonly omitted: Omission;
+}
+
+export const MOST_NAMES = 6;
+
+const OMISSIONS: readonly Omission[] = ["none", "fifth", "root"];
+const FAMILIARITIES: readonly Familiarity[] = ["everyday", "occasional", "rare"];
+
+function tierOf({ chord, omitted }: Naming): number {
+  const { familiarity } = CHORD_TYPES[chord.quality];
+  return OMISSIONS.indexOf(omitted) * FAMILIARITIES.length + FAMILIARITIES.indexOf(familiarity);
+}
+
+/** The notes that are left, or null when the chord has no such tone or too little would remain. */
+function notesWithout(chord: Chord, omitted: Omission): PitchSet | null {
+  const size = CHORD_TYPES[chord.quality].intervals.length;
+  const without = (interval: number): PitchSet =>
+    chordSet(chord) & ~(1 << pitchClass(chord.root + interval));
+  if (omitted === "fifth")
+    return size >= 3 && hasIntervals(chord.quality, "5P") ? without(7) : null;
+  if (omitted === "root") return size >= 4 ? without(0) : null;
+  return chordSet(chord);
+}
+
+/** Every chord on every root, filed under the notes that it sounds. */
+const NAMES_BY_NOTES = new Map<PitchSet, Naming[]>();
+for (const quality of QUALITIES) {
+  for (const root of PITCH_CLASSES) {
+    for (const omitted of OMISSIONS) {
+      const chord = { root, quality };
+      const notes = notesWithout(chord, omitted);
+      if (notes)
+        NAMES_BY_NOTES.set(notes, [...(NAMES_BY_NOTES.get(notes) ?? []), { chord, omitted }]);
+    }
+  }
+}
+for (const names of NAMES_BY_NOTES.values()) names.sort((a, b) => tierOf(a) - tierOf(b));
+
+/** Roots from the most to the least at home in a key: the tonic, the rest of the scale, the others. */
+function strangeness({ root }: Chord, key: Key): number {
+  if (root === key.tonic) return 0;
+  return scaleSet(key) & (1 << root) ? 1 : 2;
+}
+
+/**
+ * The names that fit these notes, best first. The tuning is re-entrant, so the lowest note decides
+ * nothing: every note is tried as the root, and the key only breaks ties.
+ */
+export function namesFor(notes: PitchSet, key: Key): Naming[] {
+  return [...(NAMES_BY_NOTES.get(notes) ?? [])].sort(
+    (a, b) => tierOf(a) - tierOf(b) || strangeness(a.chord, key) - strangeness(b.chord, key),
+  );
+}
+
+/** A chord that the notes would be with one of them added, taken away or moved. */
+export interface NearMiss {
+  readonly chord: Chord;
+  readonly missing: PitchClass | null;
+  readonly extra: PitchClass | null;
+}
+
+export function nearestChords(notes: PitchSet, key: Key): NearMiss[] {
+  const misses = QUALITIES.flatMap((quality) =>
+    PITCH_CLASSES.flatMap((root) => {
+      const chord = { root, quality };
+      const [missing = null, ...moreMissing] = pitchesIn(essentialSet(chord) & ~notes);
+      const [extra = null, ...moreExtra] = pitchesIn(notes & ~chordSet(chord));
+      return moreMissing.length + moreExtra.length > 0 ? [] : { chord, missing, extra };
+    }),
+  );
+  const distance = ({ chord, missing, extra }: NearMiss): number =>
+    (missing === null || extra === null ? 0 : 100) +
+    tierOf({ chord, omitted: chordSet(chord) & ~essentialSet(chord) & ~notes ? "fifth" : "none" }) *
+      3 +
+    strangeness(chord, key);
+  return misses.sort((a, b) => distance(a) - distance(b));
+}
