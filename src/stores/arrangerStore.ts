@@ -1,0 +1,119 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+import { shallow } from "zustand/vanilla/shallow";
+import { type History, record, redo, startHistory, undo } from "../lib/history";
+import { barTicks, type Ticks } from "../lib/rhythm/meter";
+import { type Library, openSong } from "../lib/song/library";
+import type { Song } from "../lib/song/song";
+import { endOf, songTicks, visibleChords } from "../lib/song/timeline";
+import type { LibraryStore } from "./libraryStore";
+
+export const ENTRY_MODES = ["row", "drag", "step"] as const;
+export const ENTRY_UNITS = ["bar", "beat"] as const;
+
+export interface Selection {
+  readonly lane: "chord" | "pattern" | "bar";
+  /** Where the selected chord or bar starts. */
+  readonly tick: Ticks;
+}
+
+type Arrangement = Pick<Song, "bars" | "meter" | "loop" | "chordLane" | "patternLane">;
+
+interface Snapshot {
+  readonly arrangement: Arrangement;
+  readonly cursor: Ticks;
+}
+
+export interface ArrangerState {
+  readonly mode: (typeof ENTRY_MODES)[number];
+  /** How long a new chord is. */
+  readonly unit: (typeof ENTRY_UNITS)[number];
+  /** Where step entry writes. */
+  readonly cursor: Ticks;
+  readonly selection: Selection | null;
+  readonly history: History<Snapshot>;
+}
+
+/** The sequencer's working state. It outlives the tab, and is not stored. */
+export interface ArrangerStore extends StoreApi<ArrangerState> {
+  /** Edits the open song as one step of undo, and moves the cursor if that worked. */
+  arrange(change: (song: Song) => Song, cursor?: Ticks): void;
+  /** Selects it and moves the cursor there. Selecting it again lets it go. */
+  select(selection: Selection): void;
+  undo(): void;
+  redo(): void;
+}
+
+function arrangementOf({ bars, meter, loop, chordLane, patternLane }: Song): Arrangement {
+  return { bars, meter, loop, chordLane, patternLane };
+}
+
+function lostSomething(before: Library, now: Library): boolean {
+  const { cards } = openSong(now);
+  return (
+    now.patterns.length < before.patterns.length ||
+    openSong(before).cards.some(({ id }) => !cards.some((card) => card.id === id))
+  );
+}
+
+export function createArrangerStore(library: LibraryStore): ArrangerStore {
+  const afresh = (song: Song): Pick<ArrangerState, "cursor" | "selection" | "history"> => {
+    const last = visibleChords(song).at(-1);
+    const cursor = last ? endOf(last) : 0;
+    return {
+      cursor,
+      selection: null,
+      history: startHistory({ arrangement: arrangementOf(song), cursor }),
+    };
+  };
+  const store = createStore<ArrangerState>(() => ({
+    mode: "step",
+    unit: "bar",
+    ...afresh(openSong(library.getState())),
+  }));
+
+  // After a change from elsewhere, undoing could bring back events whose card or pattern is gone.
+  library.subscribe((now, before) => {
+    const song = openSong(now);
+    const known = shallow(arrangementOf(song), store.getState().history.present.arrangement);
+    if (!known || now.openSongId !== before.openSongId || lostSomething(before, now)) {
+      store.setState(afresh(song));
+    }
+  });
+
+  function travel(step: (history: History<Snapshot>, song: Song) => History<Snapshot>): void {
+    void library.editSong((song) => {
+      const { history: current, cursor, selection } = store.getState();
+      const history = step({ ...current, present: { ...current.present, cursor } }, song);
+      const { arrangement } = history.present;
+      const stillThere =
+        selection && arrangement.meter === song.meter && selection.tick < songTicks(arrangement);
+      store.setState({
+        history,
+        cursor: history.present.cursor,
+        selection: stillThere ? selection : null,
+      });
+      return { ...song, ...arrangement };
+    });
+  }
+
+  return {
+    ...store,
+    arrange: (change, cursor = store.getState().cursor) =>
+      travel((history, song) => {
+        const changed = change(song);
+        const sameBar = Math.floor(cursor / barTicks(song.meter)) * barTicks(changed.meter);
+        const place = changed.meter === song.meter ? cursor : sameBar;
+        return record(history, {
+          arrangement: arrangementOf(changed),
+          cursor: Math.min(place, songTicks(changed)),
+        });
+      }),
+    select: (wanted) =>
+      store.setState(({ selection, cursor }) => ({
+        selection: shallow(selection, wanted) ? null : wanted,
+        cursor: wanted.lane === "pattern" ? cursor : wanted.tick,
+      })),
+    undo: () => travel(undo),
+    redo: () => travel(redo),
+  };
+}

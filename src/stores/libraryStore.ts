@@ -1,0 +1,66 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+import { Refusal, type RefusalReason } from "../lib/refusal";
+import { changeOpenSong, dateChanges, type Library, type Settings } from "../lib/song/library";
+import type { Song } from "../lib/song/song";
+import type { Services } from "../services/services";
+
+export type EditProblem = RefusalReason | "saveFailed";
+
+/** Each edit shows at once, and resolves to whether it was saved. If not, the user has been told. */
+export interface LibraryStore extends StoreApi<Library> {
+  edit(change: (library: Library) => Library): Promise<boolean>;
+  editSong(change: (song: Song, library: Library) => Song): Promise<boolean>;
+  editSettings(change: Partial<Settings>): Promise<boolean>;
+  /** Shows and sounds a change while a finger is still down. The edit that follows saves it. */
+  trySong(change: (song: Song) => Song): void;
+}
+
+export function createLibraryStore(
+  { repository, stamp }: Pick<Services, "repository" | "stamp">,
+  stored: Library,
+  onProblem: (problem: EditProblem) => void,
+): LibraryStore {
+  const store = createStore(() => stored);
+  let saved = stored;
+  let saving: Promise<boolean> | null = null;
+
+  /** One write at a time. Edits made meanwhile go together in the next, or fall with a failed one. */
+  async function catchUp(): Promise<boolean> {
+    try {
+      do {
+        const shown = store.getState();
+        await repository.save(saved, shown);
+        saved = shown;
+      } while (saved !== store.getState());
+      return true;
+    } catch {
+      store.setState(saved, true);
+      onProblem("saveFailed");
+      return false;
+    } finally {
+      saving = null;
+    }
+  }
+
+  async function edit(change: (library: Library) => Library): Promise<boolean> {
+    try {
+      store.setState((library) => dateChanges(library, change(library), stamp().now), true);
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      onProblem(error.reason);
+      return false;
+    }
+    saving ??= catchUp();
+    return saving;
+  }
+
+  return {
+    ...store,
+    edit,
+    editSong: (change) =>
+      edit((library) => changeOpenSong(library, (song) => change(song, library))),
+    editSettings: (change) =>
+      edit((library) => ({ ...library, settings: { ...library.settings, ...change } })),
+    trySong: (change) => store.setState((library) => changeOpenSong(library, change), true),
+  };
+}
