@@ -67,6 +67,7 @@ export const TYPE = {
   body: { fontFamily: FONTS.medium, fontSize: 15, lineHeight: 21 },
   control: { fontFamily: FONTS.semibold, fontSize: 14, lineHeight: 18 },
   caption: { fontFamily: FONTS.medium, fontSize: 12, lineHeight: 16 },
+  fine: { fontFamily: FONTS.medium, fontSize: 11, lineHeight: 13 },
   badge: { fontFamily: FONTS.bold, fontSize: 11, lineHeight: 14 },
   section: {
     fontFamily: FONTS.bold,

@@ -1,0 +1,105 @@
+import ArrowDown from "lucide-react-native/icons/arrow-down";
+import ArrowUp from "lucide-react-native/icons/arrow-up";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import UserRound from "lucide-react-native/icons/user-round";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import type { CardLook } from "../../hooks/useCardLooks";
+import type { Size } from "../../hooks/useSize";
+import { useLibrary } from "../../hooks/useStores";
+import { ALL_MUTED } from "../../lib/music/frets";
+import { layout } from "../../themes/layout";
+import { SPACE, WARNING } from "../../themes/tokens";
+import { ChordDiagram } from "../ChordDiagram";
+import { Badge } from "../ui/Badge";
+import { Icon } from "../ui/Icon";
+import { Text, variantToFit } from "../ui/Text";
+
+interface Props extends Size {
+  readonly look: CardLook;
+  readonly sides: boolean;
+}
+
+const BADGE_ROOM = 30;
+
+export function Face({ look, sides, width, height }: Props): ReactNode {
+  const { card, title, degree, own, notes, flagged } = look;
+  const degreeNames = useLibrary(({ settings }) => settings.degreeNames);
+  const roomy = width >= 104 && height >= 104;
+  const padding = roomy ? 10 : 5;
+  const ownName = title === own?.shape.name;
+  const variant = variantToFit(
+    title,
+    width - 2 * padding - BADGE_ROOM,
+    Math.min(width, height * 1.2) >= 160 ? "large" : "heading",
+  );
+
+  return (
+    <View style={[layout.fill, { paddingHorizontal: padding, paddingVertical: padding - 2 }]}>
+      <View style={[styles.top, !ownName && styles.wrapping]}>
+        <Text
+          variant={variant}
+          tone={own ? "own" : "text"}
+          numberOfLines={roomy ? 2 : 1}
+          testID="card-name"
+          style={layout.shrink}
+        >
+          {title}
+        </Text>
+        <View>
+          {flagged || ownName ? (
+            <Icon
+              glyph={flagged ? TriangleAlert : UserRound}
+              size={14}
+              tone={flagged ? WARNING : "own"}
+            />
+          ) : (
+            degreeNames &&
+            degree && <Badge label={degree.label} tone={degree.role} testID="card-degree" />
+          )}
+        </View>
+      </View>
+      {notes.slice(0, roomy ? 2 : 1).map((note) => (
+        <Text
+          key={note}
+          variant="fine"
+          tone="muted"
+          numberOfLines={roomy ? 2 : 1}
+          testID="card-note"
+        >
+          {note}
+        </Text>
+      ))}
+      <ChordDiagram
+        frets={card.type === "chord" ? card.frets : ALL_MUTED}
+        style={roomy ? styles.diagram : layout.fill}
+      />
+      {sides && (
+        <View style={[styles.sides, roomy && styles.underDiagram]}>
+          <Icon glyph={ArrowUp} size={12} tone="muted" />
+          <Icon glyph={ArrowDown} size={12} tone="muted" />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: 2,
+  },
+  wrapping: { flexWrap: "wrap" },
+  diagram: { flex: 1, marginTop: 2, marginBottom: SPACE.inset },
+  sides: {
+    position: "absolute",
+    left: 3,
+    right: 3,
+    bottom: 6,
+    flexDirection: "row",
+    justifyContent: "space-between",
+  },
+  underDiagram: { justifyContent: "space-around" },
+});

@@ -1,0 +1,15 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useEffectEvent } from "react";
+import { useStores } from "../../hooks/useStores";
+import type { Direction } from "../../lib/sound/samples";
+import { isCovered, useOverlays } from "../ui/overlays";
+
+/** Where there is a keyboard, a number key presses the card in that place. */
+export function useCardKey(place: number, press: (side: Direction) => () => void): void {
+  const { cardKeys } = useStores().services;
+  const navigation = useNavigation();
+  const pressIfInView = useEffectEvent((side: Direction) =>
+    navigation.isFocused() && !isCovered(useOverlays.getState()) ? press(side) : undefined,
+  );
+  useEffect(() => cardKeys?.watch(place, (side) => pressIfInView(side)), [cardKeys, place]);
+}

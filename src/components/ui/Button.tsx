@@ -1,0 +1,114 @@
+import type { ReactNode } from "react";
+import { useViewport } from "../../hooks/useViewport";
+import { layout } from "../../themes/layout";
+import { themed } from "../../themes/theme";
+import { RADIUS, SPACE, tint, type Tone, TOUCH, WARNING } from "../../themes/tokens";
+import { type Glyph, Icon } from "./Icon";
+import { Text } from "./Text";
+import { Touchable, type TouchableProps } from "./Touchable";
+
+type Look = "outline" | "solid" | "soft" | "bare" | "warning";
+
+const INK: Record<Look, Tone> = {
+  outline: "text",
+  solid: "page",
+  soft: "text",
+  bare: "text",
+  warning: WARNING,
+};
+
+export interface ButtonProps extends TouchableProps {
+  readonly label: string;
+  /** Quiet words before and after the label. Short of room, the parts stack. */
+  readonly caption?: string;
+  readonly detail?: string;
+  readonly icon?: Glyph;
+  readonly look?: Look;
+}
+
+/** A capsule as wide as its text. */
+export function Button({
+  label,
+  caption,
+  detail,
+  icon,
+  look = "outline",
+  style,
+  ...props
+}: ButtonProps): ReactNode {
+  const styles = useStyles();
+  const { narrow } = useViewport();
+  const quiet = (text?: string): ReactNode =>
+    text ? (
+      <Text variant="caption" tone={look === "solid" ? "page" : "muted"} numberOfLines={1}>
+        {text}
+      </Text>
+    ) : null;
+  return (
+    <Touchable
+      style={[
+        styles.base,
+        styles.capsule,
+        narrow && styles.snug,
+        styles[look],
+        Boolean(caption ?? detail) && layout.shrink,
+        style,
+      ]}
+      {...props}
+    >
+      {icon && <Icon glyph={icon} size={16} tone={INK[look]} />}
+      {quiet(caption)}
+      <Text variant="control" tone={INK[look]} numberOfLines={1} style={layout.shrink}>
+        {label}
+      </Text>
+      {quiet(detail)}
+    </Touchable>
+  );
+}
+
+interface IconButtonProps extends TouchableProps {
+  readonly icon: Glyph;
+  /** Read out, not shown. */
+  readonly label: string;
+  readonly look?: Look;
+}
+
+export function IconButton({
+  icon,
+  label,
+  look = "outline",
+  style,
+  ...props
+}: IconButtonProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable aria-label={label} style={[styles.base, styles[look], style]} {...props}>
+      <Icon glyph={icon} size={look === "bare" ? 22 : 18} tone={INK[look]} />
+    </Touchable>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  base: {
+    minWidth: TOUCH,
+    minHeight: TOUCH,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADIUS.capsule,
+    borderWidth: 1,
+    borderColor: "transparent",
+  },
+  capsule: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignContent: "center",
+    columnGap: 5,
+    paddingHorizontal: SPACE.inset,
+  },
+  snug: { paddingHorizontal: SPACE.gap },
+  outline: { borderColor: colors.control, backgroundColor: colors.card },
+  solid: { backgroundColor: colors.text },
+  soft: { backgroundColor: colors.fill },
+  bare: {},
+  warning: { backgroundColor: tint(colors[WARNING]) },
+}));
