@@ -1,0 +1,132 @@
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useShallow } from "zustand/react/shallow";
+import { Icon } from "../../../components/ui/Icon";
+import { Text } from "../../../components/ui/Text";
+import { useLibrary, useSong, useStores } from "../../../hooks/useStores";
+import { useWords } from "../../../hooks/useWords";
+import { snapNearest } from "../../../lib/rhythm/meter";
+import { fitsMeter, patternAt } from "../../../lib/rhythm/pattern";
+import { openSong } from "../../../lib/song/library";
+import { movePatternEvent } from "../../../lib/song/sequence";
+import type { PatternEvent, Span } from "../../../lib/song/song";
+import { latestAt, patternSpans, songTicks } from "../../../lib/song/timeline";
+import { layout } from "../../../themes/layout";
+import { themed } from "../../../themes/theme";
+import { SPACE, tint, WARNING } from "../../../themes/tokens";
+import { Draggable, type DropPlan } from "../Draggable";
+import { blockStyle, DropMark } from "./Block";
+import { frameOf, HEIGHT, overlaps, startsIn, type Stretch } from "./geometry";
+
+const WIDTH_FOR_A_SENTENCE = 170;
+
+function PatternBlock({
+  stretch,
+  span,
+}: {
+  readonly stretch: Stretch;
+  readonly span: PatternEvent & Span;
+}): ReactNode {
+  const styles = useStyles();
+  const { t, patternName } = useWords();
+  const { meter } = useSong("meter");
+  const pattern = useLibrary(({ patterns }) => patternAt(patterns, span.pattern));
+  const name = patternName(pattern);
+  const fits = fitsMeter(pattern, meter);
+  const roomy = frameOf(stretch, span).width >= WIDTH_FOR_A_SENTENCE;
+  return (
+    <View
+      testID={fits ? "pattern-event" : "fit-warning"}
+      style={[blockStyle(stretch, span), styles.block, !fits && styles.misfit]}
+    >
+      {!fits && (
+        <View>
+          <Icon glyph={TriangleAlert} size={14} tone={WARNING} />
+        </View>
+      )}
+      <Text
+        variant="badge"
+        tone={fits ? "text" : WARNING}
+        numberOfLines={2}
+        centered
+        style={layout.shrink}
+      >
+        {fits
+          ? name
+          : t(roomy ? "sequencer.misfit.lane" : "sequencer.misfit.short", {
+              name,
+              own: pattern.meter,
+              meter,
+            })}
+      </Text>
+    </View>
+  );
+}
+
+/** Pressing a bar chooses the pattern from there on, and dragging moves the switch that covers it. */
+export function PatternLane({ stretch }: { readonly stretch: Stretch }): ReactNode {
+  const styles = useStyles();
+  const { t } = useWords();
+  const { arranger } = useStores();
+  const { bar, tickWidth } = stretch.geometry;
+  const { lane, end } = useLibrary(
+    useShallow((library) => {
+      const song = openSong(library);
+      return { lane: song.patternLane, end: Math.min(songTicks(song), stretch.to + 1) };
+    }),
+  );
+  const spans = patternSpans(lane, end).filter((span) => overlaps(stretch, span));
+  const bare = { start: 0, length: Math.min(lane[0]?.start ?? end, end) };
+
+  const move =
+    (event: PatternEvent | undefined): DropPlan =>
+    (to, from) => {
+      if (!event) return null;
+      const start = Math.max(0, event.start + snapNearest(to.tick - from.tick, bar));
+      return {
+        lane: "pattern",
+        start,
+        length: bar,
+        apply: () => arranger.arrange((song) => movePatternEvent(song, event, start)),
+      };
+    };
+
+  return (
+    <View style={styles.lane}>
+      {overlaps(stretch, bare) && (
+        <View style={[styles.bare, blockStyle(stretch, bare)]}>
+          <Text variant="fine" tone="muted" numberOfLines={2} centered>
+            {t("sequencer.noPattern")}
+          </Text>
+        </View>
+      )}
+      {spans.map((span) => (
+        <PatternBlock key={span.id} stretch={stretch} span={span} />
+      ))}
+      {startsIn(stretch, bar).map((tick) => (
+        <Draggable
+          key={tick}
+          plan={move(latestAt(lane, tick))}
+          onTap={() => arranger.select({ lane: "pattern", tick })}
+          aria-label={t("sequencer.patternFrom", { bar: tick / bar + 1 })}
+          testID={`pattern-bar-${tick / bar + 1}`}
+          style={{ width: bar * tickWidth }}
+        />
+      ))}
+      <DropMark stretch={stretch} lane="pattern" />
+    </View>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  lane: { flexDirection: "row", height: HEIGHT.patterns },
+  block: {
+    flexDirection: "row",
+    gap: SPACE.tight,
+    paddingHorizontal: SPACE.tight,
+    backgroundColor: colors.fill,
+  },
+  misfit: { backgroundColor: tint(colors[WARNING]) },
+  bare: { borderWidth: 1, borderColor: colors.outline },
+}));
