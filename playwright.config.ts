@@ -1,0 +1,25 @@
+import { defineConfig } from "@playwright/test";
+import { chromiumOptions } from "./scripts/chromium";
+
+const port = process.env.PORT ?? "4173";
+const url = `http://127.0.0.1:${port}`;
+
+export default defineConfig({
+  testDir: "e2e",
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: "50%",
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: "list",
+  use: {
+    baseURL: url,
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    locale: "en-US",
+    actionTimeout: 15_000,
+    launchOptions: chromiumOptions(),
+    screenshot: "only-on-failure",
+  },
+  webServer: { command: `npm run serve -- --port ${port}`, url },
+});
