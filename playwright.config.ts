@@ -18,7 +18,7 @@ export default defineConfig({
     hasTouch: true,
     locale: "en-US",
     actionTimeout: 15_000,
-    launchOptions: chromiumOptions(),
+    launchOptions: chromiumOptions("--use-fake-device-for-media-stream"),
     screenshot: "only-on-failure",
   },
   webServer: { command: `npm run serve -- --port ${port}`, url },

@@ -8,6 +8,7 @@ import { createBrowserFiles } from "./browserFiles";
 import { createBrowserMicrophone } from "./browserMicrophone";
 import { numberKeys } from "./numberKeys";
 import { forOneTab } from "./oneTab";
+import { pinSheets } from "./pinSheets";
 
 const common = createCommonServices();
 
@@ -24,4 +25,5 @@ const services: Services = {
 // A browser allows sound only after a gesture, and counts a touch only once the finger has lifted.
 addEventListener("pointerup", () => void common.scheduler.wake(), { capture: true, once: true });
 
+pinSheets();
 registerRootComponent(() => <App services={services} />);

@@ -10,6 +10,10 @@ test.each([
   expect(fold(typed)).toBe(fold(clean));
 });
 
+test("tidying drops half an emoji and nothing beside it", () => {
+  expect(tidyName(" ab\udc00c\u0000 🎸 ")).toBe("abc 🎸");
+});
+
 test("a name's length counts characters", () => {
   expect(nameProblem("🎸".repeat(60))).toBeNull();
   expect(nameProblem("a".repeat(61))).toBe("tooLong");

@@ -7,9 +7,10 @@ export function lengthOf(text: string): number {
 
 /** A name as it is stored: as typed, without stray spaces, control codes or half an emoji. */
 export function tidyName(text: string): string {
-  return text
+  return Array.from(text, (sign) => (/^[\ud800-\udfff]$/.test(sign) ? "" : sign))
+    .join("")
     .normalize("NFC")
-    .replace(/[\s\p{Cc}\p{Cs}]+/gu, " ")
+    .replace(/[\s\p{Cc}]+/gu, " ")
     .trim();
 }
 

@@ -20,7 +20,7 @@ interface Props extends Size {
   readonly sides: boolean;
 }
 
-const BADGE_ROOM = 30;
+const CORNER = { badge: 28, icon: 12 };
 
 export function Face({ look, sides, width, height }: Props): ReactNode {
   const { card, title, degree, own, notes, flagged } = look;
@@ -30,7 +30,7 @@ export function Face({ look, sides, width, height }: Props): ReactNode {
   const ownName = title === own?.shape.name;
   const variant = variantToFit(
     title,
-    width - 2 * padding - BADGE_ROOM,
+    width - 2 * padding - (ownName ? CORNER.icon : CORNER.badge),
     Math.min(width, height * 1.2) >= 160 ? "large" : "heading",
   );
 

@@ -23,9 +23,11 @@ const ROLES: Record<Mode, readonly Role[]> = {
 
 const FIGURES: Partial<Record<Quality, string>> = { dim: "°", dim7: "°7", m7b5: "ø7", aug: "+" };
 
-/** The numeral's case already tells minor, so the figure leaves the "m" out. */
+/** The numeral's case already tells minor, and the chord's name beside it tells the rarer colours. */
 function figure(quality: Quality): string {
-  return FIGURES[quality] ?? CHORD_TYPES[quality].suffix.replace(/^m(?!aj)/, "");
+  const { suffix, familiarity } = CHORD_TYPES[quality];
+  if (familiarity !== "everyday") return hasIntervals(quality, "7m") ? "7" : "";
+  return FIGURES[quality] ?? suffix.replace(/^m(?!aj)/, "");
 }
 
 function numeral(step: number, quality: Quality): string {

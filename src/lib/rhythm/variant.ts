@@ -3,7 +3,7 @@ import type { Genre, Pattern } from "./pattern";
 /** What sets a preset apart within its genre. Its name is translated from the two. */
 // oxfmt-ignore
 export const VARIANTS = [
-  "basic", "repique", "muted", "fill", "ending", "light", "inThree", "golpe", "tremolo", "dance",
+  "basic", "repique", "tremolo", "muted", "golpe", "light", "dance", "inThree", "fill", "ending",
 ] as const;
 export type Variant = (typeof VARIANTS)[number];
 

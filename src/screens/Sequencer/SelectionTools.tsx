@@ -5,9 +5,9 @@ import ArrowRightToLine from "lucide-react-native/icons/arrow-right-to-line";
 import BetweenVerticalStart from "lucide-react-native/icons/between-vertical-start";
 import Copy from "lucide-react-native/icons/copy";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
-import FoldHorizontal from "lucide-react-native/icons/fold-horizontal";
+import Minus from "lucide-react-native/icons/minus";
+import Plus from "lucide-react-native/icons/plus";
 import Trash from "lucide-react-native/icons/trash";
-import UnfoldHorizontal from "lucide-react-native/icons/unfold-horizontal";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { IconButton } from "../../components/ui/Button";
@@ -72,7 +72,7 @@ export function ChordTools({ tick }: { readonly tick: Ticks }): ReactNode {
         onPress={() => reshape({ ...event, start: start + beat })}
       />
       <IconButton
-        icon={FoldHorizontal}
+        icon={Minus}
         label={t("sequencer.shorter")}
         look="soft"
         disabled={length <= beat}
@@ -80,7 +80,7 @@ export function ChordTools({ tick }: { readonly tick: Ticks }): ReactNode {
         onPress={() => reshape({ ...event, length: length - beat })}
       />
       <IconButton
-        icon={UnfoldHorizontal}
+        icon={Plus}
         label={t("sequencer.longer")}
         look="soft"
         testID="chord-longer"

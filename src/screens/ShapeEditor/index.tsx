@@ -13,15 +13,12 @@ import { tell } from "../../components/ui/overlays";
 import { Panes } from "../../components/ui/Panes";
 import { SectionLabel } from "../../components/ui/SectionLabel";
 import { SwitchRow } from "../../components/ui/SwitchRow";
-import { Text } from "../../components/ui/Text";
 import { FieldError, TextField } from "../../components/ui/TextField";
 import { useSong, useStores } from "../../hooks/useStores";
-import { useViewport } from "../../hooks/useViewport";
 import { useWords } from "../../hooks/useWords";
-import { ALL_OPEN, type Frets, slide } from "../../lib/music/frets";
+import { type Frets, slide } from "../../lib/music/frets";
 import { chordName } from "../../lib/music/spelling";
 import type { Routes } from "../../routes";
-import { layout } from "../../themes/layout";
 import { Neck } from "./Neck";
 import { Remarks } from "./Remarks";
 import { Suggestions } from "./Suggestions";
@@ -34,7 +31,7 @@ export function ShapeEditorScreen({
 }: NativeStackScreenProps<Routes, "ShapeEditor">): ReactNode {
   const { t, nameError } = useWords();
   const { player } = useStores();
-  const { narrow } = useViewport();
+
   const { capo } = useSong("setup").setup;
   const { cardId } = route.params;
   const draft = useShapeDraft(route.params);
@@ -86,16 +83,19 @@ export function ShapeEditorScreen({
           <View style={styles.frets}>
             <TextField
               label={t("shape.frets")}
-              leading={
-                !narrow && (
-                  <Text variant="caption" tone="muted">
-                    {t("shape.frets")}
-                  </Text>
-                )
-              }
+
               autoCapitalize="none"
               keyboardType="numbers-and-punctuation"
-              selectTextOnFocus
+              placeholder={t("shape.frets")}
+              trailing={
+                <IconButton
+                  icon={Eraser}
+                  label={t("shape.clear")}
+                  look="soft"
+                  testID="shape-clear"
+                  onPress={() => field.type("")}
+                />
+              }
               value={field.text}
               testID="frets-input"
               onChangeText={field.type}
@@ -132,17 +132,7 @@ export function ShapeEditorScreen({
             onChange={setPlace}
             testID="shape-place"
           />
-          <View style={layout.row}>
-            <View style={layout.fill}>
-              <InstrumentPicker value={instrument} onChange={draft.setInstrument} />
-            </View>
-            <IconButton
-              icon={Eraser}
-              label={t("shape.clear")}
-              testID="shape-clear"
-              onPress={() => frets.change(() => ALL_OPEN)}
-            />
-          </View>
+          <InstrumentPicker value={instrument} onChange={draft.setInstrument} />
         </Panes>
       </Page>
     </StackScreen>

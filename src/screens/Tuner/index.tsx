@@ -56,16 +56,15 @@ export function TunerScreen(): ReactNode {
               title={t(`tuner.${hearing}.title`)}
               message={t(`tuner.${hearing}.message`)}
             >
-              {hearing === "denied" ? (
-                <Button
-                  label={t("tuner.openSettings")}
-                  look="solid"
-                  testID="open-system-settings"
-                  onPress={services.microphone.openSettings}
-                />
-              ) : (
-                <Button label={t("common.retry")} look="solid" testID="retry" onPress={retry} />
+              {hearing === "failed" && (
+                <Button label={t("common.retry")} testID="retry" onPress={retry} />
               )}
+              <Button
+                label={t("tuner.openSettings")}
+                look="solid"
+                testID="open-system-settings"
+                onPress={services.microphone.openSettings}
+              />
             </EmptyState>
           ) : (
             <Readout heard={heard} prompt={t(`tuner.${hearing}`)} />

@@ -18,6 +18,8 @@ import { blockStyle, DropMark } from "./Block";
 import { HEIGHT, overlaps, startsIn, type Stretch } from "./geometry";
 
 const BAND = 26;
+/** Keeps a handle at the edge of the song within the screen's gutter. */
+const INSET = 6;
 
 function LoopHandle({
   stretch,
@@ -50,7 +52,9 @@ function LoopHandle({
       testID={`loop-${edge}`}
       style={[
         styles.handle,
-        { left: (tick - stretch.from) * tickWidth - TOUCH / 2 + (edge === "start" ? 3 : -6) },
+        {
+          left: (tick - stretch.from) * tickWidth - TOUCH / 2 + (edge === "start" ? INSET : -INSET),
+        },
       ]}
     >
       <View style={styles.grip} />

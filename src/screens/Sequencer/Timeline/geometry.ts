@@ -12,9 +12,9 @@ import { endOf } from "../../../lib/song/timeline";
 import { SPACE, TOUCH } from "../../../themes/tokens";
 import type { Spot } from "../dragAndDrop";
 
-export const HEIGHT = { ruler: TOUCH, chords: 60, rollRow: TOUCH, patterns: TOUCH } as const;
-export const NAMES_WIDTH = 68;
 const SEAM = 3;
+export const HEIGHT = { ruler: TOUCH, chords: 60, rollRow: TOUCH + SEAM, patterns: TOUCH } as const;
+export const NAMES_WIDTH = 68;
 
 /**
  * The song is cut into staves of a few bars. A chart stacks them like lines of music, and the piano
@@ -49,7 +49,7 @@ export function chartGeometry(meter: Meter, width: number): Geometry {
 
 export function rollGeometry(meter: Meter, rows: number): Geometry {
   const staveTicks = 2 * barTicks(meter);
-  const tickWidth = TOUCH / beatTicks(meter);
+  const tickWidth = (TOUCH + SEAM) / beatTicks(meter);
   return {
     rows,
     bar: barTicks(meter),
