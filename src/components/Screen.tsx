@@ -3,16 +3,16 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import Gauge from "lucide-react-native/icons/gauge";
 import Settings from "lucide-react-native/icons/settings";
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { useViewport } from "../hooks/useViewport";
 import { useWords } from "../hooks/useWords";
 import { layout } from "../themes/layout";
 import { themed } from "../themes/theme";
-import { SPACE } from "../themes/tokens";
+import { SPACE, TOUCH } from "../themes/tokens";
 import { BluetoothBanner } from "./BluetoothBanner";
 import { IconButton } from "./ui/Button";
-import { Text } from "./ui/Text";
+import { Text, variantToFit } from "./ui/Text";
 
 interface Props {
   readonly title: string;
@@ -26,10 +26,13 @@ interface HeaderProps extends Pick<Props, "controls"> {
   readonly actions: ReactNode;
 }
 
+const WIDTH_TO_FOLD = 780;
+const TITLE_MARGINS = 2 * (SPACE.gutter + TOUCH);
+
 function Header({ heading, controls, actions }: HeaderProps): ReactNode {
   const styles = useStyles();
   const { short, wide } = useViewport();
-  const folded = short && wide;
+  const folded = useWindowDimensions().width >= WIDTH_TO_FOLD && short;
   return (
     <View style={styles.header}>
       <View style={layout.row}>
@@ -37,7 +40,9 @@ function Header({ heading, controls, actions }: HeaderProps): ReactNode {
         {folded && controls}
         {actions}
       </View>
-      {!folded && controls && <View style={wide ? layout.wrap : layout.stack}>{controls}</View>}
+      {!folded && controls && (
+        <View style={wide || short ? layout.row : layout.stack}>{controls}</View>
+      )}
     </View>
   );
 }
@@ -48,6 +53,7 @@ export function TabScreen({ title, controls, children }: Props): ReactNode {
   const { t } = useWords();
   const { navigate } = useNavigation();
   const { short, narrow } = useViewport();
+  const { width } = useWindowDimensions();
   return (
     <SafeAreaView edges={["top", "left", "right"]} style={layout.fill}>
       <Header
@@ -55,8 +61,13 @@ export function TabScreen({ title, controls, children }: Props): ReactNode {
         heading={
           <Text
             role="heading"
-            variant={short || narrow ? "large" : "title"}
-            numberOfLines={1}
+            variant={variantToFit(
+              title,
+              short ? 100 : width - TITLE_MARGINS,
+              narrow ? "large" : "title",
+              "control",
+            )}
+            numberOfLines={2}
             testID="title"
             style={layout.shrink}
           >
@@ -126,7 +137,11 @@ export function StackScreen({
 
 /** One row of a header's controls. */
 export function Controls({ children }: { readonly children: ReactNode }): ReactNode {
-  return <View style={[layout.row, layout.shrink]}>{children}</View>;
+  const styles = useStyles();
+  const { narrow, short } = useViewport();
+  return (
+    <View style={[layout.row, layout.shrink, (narrow || short) && styles.tight]}>{children}</View>
+  );
 }
 
 /** A screen's scrolling body, kept to a readable width. */
@@ -150,6 +165,7 @@ const useStyles = themed((colors) => ({
     borderBottomWidth: 1,
     borderColor: colors.outline,
   },
-  heading: { flex: 1, minWidth: 72 },
+  heading: { flex: 1, minWidth: 96 },
+  tight: { gap: SPACE.tight },
   corner: { flexDirection: "row", marginRight: -SPACE.gap },
 }));

@@ -1,14 +1,21 @@
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
-import { firstSpoken } from "../lib/language";
+import { firstSpoken, type Language, LANGUAGES } from "../lib/language";
 import type { Settings } from "../lib/song/library";
+import de from "./de.json";
 import en from "./en.json";
+import es from "./es.json";
+import fr from "./fr.json";
+import ja from "./ja.json";
+import pt from "./pt.json";
 
 declare module "i18next" {
   interface CustomTypeOptions {
     resources: { translation: typeof en };
   }
 }
+
+export const STRINGS: Record<Language, object> = { en, ja, es, fr, de, pt };
 
 /** No name holds this control code, so it can stand in for a brace while a sentence is filled in. */
 const BRACE = "\u0001";
@@ -23,7 +30,9 @@ void i18n
     process: (text: string) => text.replaceAll(BRACE, "{"),
   })
   .init({
-    resources: { en: { translation: en } },
+    resources: Object.fromEntries(
+      LANGUAGES.map((language) => [language, { translation: STRINGS[language] }]),
+    ),
     lng: "en",
     initAsync: false,
     // Users' text stays text: a name such as "{{more}}" must not be taken for a placeholder.

@@ -26,6 +26,8 @@ export function Face({ look, sides, width, height }: Props): ReactNode {
   const { card, title, degree, own, notes, flagged } = look;
   const degreeNames = useLibrary(({ settings }) => settings.degreeNames);
   const roomy = width >= 104 && height >= 104;
+  // A low card has no height for a line of text over its diagram, so they share a row.
+  const cramped = height < 84 && notes.length > 0;
   const padding = roomy ? 10 : 5;
   const ownName = title === own?.shape.name;
   const variant = variantToFit(
@@ -59,22 +61,25 @@ export function Face({ look, sides, width, height }: Props): ReactNode {
           )}
         </View>
       </View>
-      {notes.slice(0, roomy ? 2 : 1).map((note) => (
-        <Text
-          key={note}
-          variant="fine"
-          tone="muted"
-          numberOfLines={roomy ? 2 : 1}
-          testID="card-note"
-        >
-          {note}
-        </Text>
-      ))}
-      <ChordDiagram
-        frets={card.type === "chord" ? card.frets : ALL_MUTED}
-        style={roomy ? styles.diagram : layout.fill}
-      />
-      {sides && (
+      <View style={[layout.fill, cramped && styles.beside]}>
+        {notes.slice(0, roomy ? 2 : 1).map((note) => (
+          <Text
+            key={note}
+            variant="fine"
+            tone="muted"
+            numberOfLines={2}
+            testID="card-note"
+            style={cramped && styles.besideNote}
+          >
+            {note}
+          </Text>
+        ))}
+        <ChordDiagram
+          frets={card.type === "chord" ? card.frets : ALL_MUTED}
+          style={roomy ? styles.diagram : layout.fill}
+        />
+      </View>
+      {sides && !cramped && (
         <View style={[styles.sides, roomy && styles.underDiagram]}>
           <Icon glyph={ArrowUp} size={12} tone="muted" />
           <Icon glyph={ArrowDown} size={12} tone="muted" />
@@ -91,6 +96,8 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     columnGap: 2,
   },
+  beside: { flexDirection: "row" },
+  besideNote: { alignSelf: "center", maxWidth: "46%" },
   wrapping: { flexWrap: "wrap" },
   diagram: { flex: 1, marginTop: 2, marginBottom: SPACE.inset },
   sides: {

@@ -37,7 +37,8 @@ export function Button({
   ...props
 }: ButtonProps): ReactNode {
   const styles = useStyles();
-  const { narrow } = useViewport();
+  const { narrow, short } = useViewport();
+  const twoParts = Boolean(caption ?? detail);
   const quiet = (text?: string): ReactNode =>
     text ? (
       <Text variant="caption" tone={look === "solid" ? "page" : "muted"} numberOfLines={1}>
@@ -49,9 +50,9 @@ export function Button({
       style={[
         styles.base,
         styles.capsule,
-        narrow && styles.snug,
+        (narrow || short) && [styles.snug, twoParts && styles.stacked],
         styles[look],
-        Boolean(caption ?? detail) && layout.shrink,
+        twoParts && layout.shrink,
         style,
       ]}
       {...props}
@@ -106,6 +107,7 @@ const useStyles = themed((colors) => ({
     paddingHorizontal: SPACE.inset,
   },
   snug: { paddingHorizontal: SPACE.gap },
+  stacked: { flexDirection: "column", flexWrap: "nowrap" },
   outline: { borderColor: colors.control, backgroundColor: colors.card },
   solid: { backgroundColor: colors.text },
   soft: { backgroundColor: colors.fill },

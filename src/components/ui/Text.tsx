@@ -29,17 +29,31 @@ export function Text({
   );
 }
 
-const BOLD_VARIANTS = ["large", "heading", "control", "badge"] as const;
+const BOLD_VARIANTS = ["title", "large", "heading", "control", "badge"] as const;
 type BoldVariant = (typeof BOLD_VARIANTS)[number];
 
 /** Inter's bold letters average about this share of their size in width. */
-const LETTER_WIDTH = 0.64;
+const LETTER_WIDTH = 0.62;
+/** From here on come kana, kanji and emoji, which are as wide as they are tall. */
+const FIRST_SQUARE = "\u3000";
 
 /** The largest bold style in which a short name is likely to fit on one line. */
-export function variantToFit(name: string, width: number, largest: BoldVariant): BoldVariant {
-  const fits = (variant: BoldVariant): boolean =>
-    name.length * TYPE[variant].fontSize * LETTER_WIDTH <= width;
-  return BOLD_VARIANTS.slice(BOLD_VARIANTS.indexOf(largest)).find(fits) ?? "badge";
+export function variantToFit(
+  name: string,
+  width: number,
+  largest: BoldVariant,
+  smallest: BoldVariant = "badge",
+): BoldVariant {
+  const ems = Array.from(name).reduce(
+    (sum, sign) => sum + (sign < FIRST_SQUARE ? LETTER_WIDTH : 1),
+    0,
+  );
+  const fits = (variant: BoldVariant): boolean => ems * TYPE[variant].fontSize <= width;
+  return (
+    BOLD_VARIANTS.slice(BOLD_VARIANTS.indexOf(largest), BOLD_VARIANTS.indexOf(smallest)).find(
+      fits,
+    ) ?? smallest
+  );
 }
 
 const styles = StyleSheet.create({ ...TYPE, centered: { textAlign: "center" } });

@@ -65,8 +65,8 @@ export function FieldError({ text }: { readonly text: string }): ReactNode {
 const useStyles = themed((colors) => ({
   field: { gap: SPACE.tight },
   box: { paddingLeft: SPACE.inset, borderRadius: RADIUS.card, backgroundColor: colors.fill },
-  focused: { boxShadow: `inset 0 0 0 1.5px ${colors.muted}` },
-  wrong: { boxShadow: `inset 0 0 0 1.5px ${colors[WARNING]}` },
+  focused: { boxShadow: `0 0 0 1px ${colors.muted}` },
+  wrong: { boxShadow: `0 0 0 1px ${colors[WARNING]}` },
   input: {
     ...TYPE.input,
     flex: 1,
