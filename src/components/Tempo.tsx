@@ -1,7 +1,7 @@
 import Pointer from "lucide-react-native/icons/pointer";
 import { type ReactNode, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { useActivePattern } from "../hooks/usePatterns";
+import { useActivePattern, useHolding } from "../hooks/usePatterns";
 import { useSong, useStores } from "../hooks/useStores";
 import { useWords } from "../hooks/useWords";
 import { LIMITS } from "../lib/limits";
@@ -49,6 +49,7 @@ function TempoSheet({ meter, onClose }: Props & SheetProps): ReactNode {
   const [tempo, setTempo] = useTempo();
   const pattern = useActivePattern();
   const suggested = pattern.meter === meter ? pattern.tempo : null;
+  const holding = useHolding();
   const taps = useRef<number[]>([]);
 
   function tap(): void {
@@ -85,6 +86,7 @@ function TempoSheet({ meter, onClose }: Props & SheetProps): ReactNode {
         <Button
           caption={t("tempo.suggestedFor", { name: patternName(pattern) })}
           label={t("tempo.value", { tempo: suggested })}
+          instant={holding}
           testID="tempo-suggested"
           onPress={() => setTempo(suggested)}
         />
@@ -113,6 +115,7 @@ export function TempoCapsule({
 export function TempoButton({ meter }: Props): ReactNode {
   const { t } = useWords();
   const [tempo] = useTempo();
+  const holding = useHolding();
   const [open, setOpen] = useState(false);
   return (
     <>
@@ -120,6 +123,7 @@ export function TempoButton({ meter }: Props): ReactNode {
         meter={meter}
         tempo={tempo}
         aria-label={`${t("tempo.title")} ${t("tempo.value", { tempo })}`}
+        instant={holding}
         testID="open-tempo"
         onPress={() => setOpen(true)}
       />

@@ -10,11 +10,16 @@ export function useActivePattern(): Pattern {
   return useLibrary((library) => patternAt(library.patterns, openSong(library).activePattern));
 }
 
+/** Whether a card is held. An ordinary button misses a second finger, so it is then made `instant`. */
+export function useHolding(): boolean {
+  return usePlayer(({ activity }) => activity === "held");
+}
+
 /** The active pattern, except while a switch to it is waiting for the next bar. */
 export function useSoundingPattern(): Pattern {
   const { player } = useStores();
   const [sounding, setSounding] = useState<Pattern | null>(null);
-  const held = usePlayer(({ activity }) => activity === "held");
+  const held = useHolding();
   useFrames(held, () => setSounding((held && player.groovePosition()?.pattern) || null));
   const active = useActivePattern();
   return sounding ?? active;

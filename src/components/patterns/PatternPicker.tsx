@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { usePatternPreview } from "../../hooks/usePatternPreview";
+import { useHolding } from "../../hooks/usePatterns";
 import { type Pattern, samePattern } from "../../lib/rhythm/pattern";
 import { layout } from "../../themes/layout";
 import { Chip } from "../ui/Chip";
@@ -26,6 +27,7 @@ export function PatternPicker({
   children,
 }: Props): ReactNode {
   const groups = usePatternGroups();
+  const holding = useHolding();
   const [genre, setGenre] = useState(current?.genre);
   const [previewed, setPreviewed] = useState<Pattern | null>(null);
   usePatternPreview(previewed, undefined, () => setPreviewed(null));
@@ -40,6 +42,7 @@ export function PatternPicker({
             key={group.label}
             label={group.label}
             selected={group === shown}
+            instant={holding}
             testID={`genre-${group.genre ?? "mine"}`}
             onPress={() => setGenre(group.genre)}
           />
@@ -51,6 +54,7 @@ export function PatternPicker({
           pattern={pattern}
           selected={current !== null && samePattern(pattern, current)}
           previewing={pattern === previewed}
+          instant={holding}
           onPreview={setPreviewed}
           onPress={() => {
             onPick(pattern);

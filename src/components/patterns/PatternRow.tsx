@@ -12,13 +12,13 @@ import type { GlyphProps } from "../ui/Icon";
 import { tell } from "../ui/overlays";
 import { Row } from "../ui/Row";
 import { Text } from "../ui/Text";
+import type { TouchableProps } from "../ui/Touchable";
 import { StrokeLine } from "./StrokeLine";
 
-interface Props {
+interface Props extends Pick<TouchableProps, "onPress" | "instant"> {
   readonly pattern: Pattern;
   readonly selected: boolean;
   readonly previewing: boolean;
-  readonly onPress: () => void;
   readonly onPreview: (pattern: Pattern | null) => void;
   /** A further button. */
   readonly children?: ReactNode;
@@ -28,6 +28,7 @@ export function PatternRow({
   pattern,
   selected,
   previewing,
+  instant,
   onPress,
   onPreview,
   children,
@@ -52,6 +53,7 @@ export function PatternRow({
     <Row
       testID="pattern"
       selected={selected}
+      instant={instant}
       onPress={onPress}
       actions={
         <>
