@@ -31,7 +31,11 @@ export function wordsIn(t: TFunction): Words {
   return {
     t,
     capoName,
-    keyName: (key) => t(`key.name.${key.mode}`, { tonic: tonicName(key) }),
+    keyName(key) {
+      // To a German, "B-Dur" is B flat major.
+      const tonic = tonicName(key) === "B" ? t("key.naturalB") : tonicName(key);
+      return t(`key.name.${key.mode}`, { tonic });
+    },
     setupName: ({ instrument, capo }) =>
       t("setup.name", { instrument: t(`instrument.${instrument}`), capo: capoName(capo) }),
 
