@@ -3,14 +3,16 @@ import { createMemoryFiles } from "./memoryFiles";
 import { createRecordingScheduler } from "./recordingScheduler";
 import { stamps } from "./songs";
 import { openSqlite } from "./sqlite";
+import { createToneMicrophone } from "./toneMicrophone";
 
-/** Real SQLite, with stand-ins for the device. */
-export async function testServices(overrides = {}) {
-  const sqlite = await openSqlite();
+/** Real SQLite, empty unless one is given, with stand-ins for the device. */
+export async function testServices({ sqlite, ...overrides } = {}) {
+  sqlite ??= await openSqlite();
   const services = {
     repository: sqlite.repository(),
     scheduler: createRecordingScheduler(),
     audioSession: { watch: () => () => {}, activate: async () => {} },
+    microphone: createToneMicrophone(),
     files: createMemoryFiles(),
     stamp: stamps(),
     ...overrides,
@@ -18,7 +20,7 @@ export async function testServices(overrides = {}) {
   return { sqlite, services };
 }
 
-/** The app's stores after a first launch, and the problems that they have reported. */
+/** The app's stores after a launch, and the problems that they have reported. */
 export async function launchStores(overrides?) {
   const { sqlite, services } = await testServices(overrides);
   const problems = [];

@@ -22,24 +22,30 @@ export function createLibraryStore(
 ): LibraryStore {
   const store = createStore(() => stored);
   let saved = stored;
-  let saving: Promise<boolean> | null = null;
+  let lastWrite = Promise.resolve(true);
+  let lastHasBegun = true;
 
-  /** One write at a time. Edits made meanwhile go together in the next, or fall with a failed one. */
-  async function catchUp(): Promise<boolean> {
+  async function write(): Promise<boolean> {
+    lastHasBegun = true;
+    const shown = store.getState();
     try {
-      do {
-        const shown = store.getState();
-        await repository.save(saved, shown);
-        saved = shown;
-      } while (saved !== store.getState());
+      await repository.save(saved, shown);
+      saved = shown;
       return true;
     } catch {
+      lastWrite = Promise.resolve(true);
+      lastHasBegun = true;
       store.setState(saved, true);
       onProblem("saveFailed");
       return false;
-    } finally {
-      saving = null;
     }
+  }
+
+  /** One write at a time. Edits made meanwhile go together in the next, or fall with a failed one. */
+  function save(): Promise<boolean> {
+    if (lastHasBegun) lastWrite = lastWrite.then((written) => written && write());
+    lastHasBegun = false;
+    return lastWrite;
   }
 
   async function edit(change: (library: Library) => Library): Promise<boolean> {
@@ -50,8 +56,7 @@ export function createLibraryStore(
       onProblem(error.reason);
       return false;
     }
-    saving ??= catchUp();
-    return saving;
+    return save();
   }
 
   return {

@@ -29,7 +29,7 @@ const SONGS = `
     'chordLane', json((${lane("chord", `'length', length_ticks, 'cardId', card_id`)})),
     'patternLane', json((${lane("pattern", `'pattern', ${PATTERN_REF}`)})),
     'createdAt', created_at, 'updatedAt', updated_at
-  )) FROM songs`;
+  ) ORDER BY created_at) FROM songs`;
 
 const USER_SHAPES = `
   SELECT json_group_array(json_object(
@@ -58,3 +58,11 @@ export const READ_LIBRARY = `
       'keyPicker', key_picker, 'referenceHz', reference_hz, 'locale', locale
     )
   ) AS library FROM settings`;
+
+/** A file with no version is sound only while it is empty. Otherwise it is some other program's. */
+export const CHECK_FILE = `
+  SELECT user_version AS version,
+    (SELECT quick_check FROM pragma_quick_check) = 'ok'
+      AND NOT EXISTS (SELECT 1 FROM pragma_foreign_key_check)
+      AND (user_version > 0 OR NOT EXISTS (SELECT 1 FROM sqlite_schema)) AS sound
+  FROM pragma_user_version`;

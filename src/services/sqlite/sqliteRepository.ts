@@ -1,13 +1,13 @@
 import { BUILTIN_SHAPES } from "../../lib/music/builtinShapes";
-import { type Pattern, samePattern } from "../../lib/rhythm/pattern";
+import { samePattern } from "../../lib/rhythm/pattern";
 import { PRESETS } from "../../lib/rhythm/presets";
 import type { Library } from "../../lib/song/library";
 import { librarySchema } from "../../lib/song/schema";
 import { type Repository, StorageError, type StorageProblem } from "../repository";
 import type { Database } from "./database";
 import { MIGRATIONS } from "./migrations";
-import { READ_LIBRARY } from "./readSql";
-import { PATTERNS, SEED_SHAPES, SHAPES, SONGS, type Table, WRITE_SETTINGS } from "./writeSql";
+import { CHECK_FILE, READ_LIBRARY } from "./readSql";
+import { DEFINE_WRITE, SEED_SHAPES, WRITE } from "./writeSql";
 
 function blame(problem: StorageProblem): (cause: unknown) => never {
   return (cause) => {
@@ -17,22 +17,17 @@ function blame(problem: StorageProblem): (cause: unknown) => never {
 
 /** Looks before anything is written, so that a file in doubt is left exactly as it is. */
 async function checkedVersion(database: Database): Promise<number> {
-  const found = await database.getFirstAsync<{ user_version: number; quick_check: string }>(
-    "SELECT * FROM pragma_user_version, pragma_quick_check",
-  );
-  if (found?.quick_check !== "ok") throw new StorageError("damaged", found?.quick_check);
-  if (found.user_version > MIGRATIONS.length) throw new StorageError("newer");
-  return found.user_version;
+  const found = await database.getFirstAsync<{ version: number; sound: 0 | 1 }>(CHECK_FILE);
+  if (found && found.version > MIGRATIONS.length) throw new StorageError("newer");
+  if (!found?.sound) throw new StorageError("damaged");
+  return found.version;
 }
 
-function migrate(database: Database, version: number): Promise<void> {
-  return database.withTransactionAsync(async () => {
-    for (const [index, migration] of MIGRATIONS.entries()) {
-      if (index >= version)
-        await database.execAsync(`${migration}; PRAGMA user_version = ${index + 1}`);
-    }
-    await run(database, SEED_SHAPES, BUILTIN_SHAPES);
-  });
+async function migrate(database: Database, version: number): Promise<void> {
+  for (const [index, migration] of MIGRATIONS.entries()) {
+    if (index >= version)
+      await database.execAsync(`${migration}; PRAGMA user_version = ${index + 1}`);
+  }
 }
 
 async function read(database: Database): Promise<Library> {
@@ -40,32 +35,37 @@ async function read(database: Database): Promise<Library> {
   return librarySchema.parse(row && JSON.parse(row.library));
 }
 
-async function run(database: Database, sql: string, records: readonly object[]): Promise<void> {
-  if (records.length > 0) await database.runAsync(sql, [JSON.stringify(records)]);
+async function write(database: Database, removed: Library, added: Library): Promise<void> {
+  await database.runAsync(WRITE, [JSON.stringify(removed), JSON.stringify(added)]);
 }
 
-async function replace(
-  database: Database,
-  table: Table,
-  old: readonly object[],
-  fresh: readonly object[],
-): Promise<void> {
-  await run(database, table.remove, old);
-  for (const sql of table.insert) await run(database, sql, fresh);
+/** Brings the built-ins up to date. A preset that is no longer bundled stays, hidden, for its songs. */
+async function seed(database: Database, stored: Library): Promise<Library> {
+  await database.runAsync(SEED_SHAPES, [JSON.stringify(BUILTIN_SHAPES)]);
+
+  const known = new Set(stored.patterns.map((pattern) => JSON.stringify(pattern)));
+  const patterns = PRESETS.filter((preset) => !known.has(JSON.stringify(preset)));
+  const changed = { ...stored, songs: [], shapes: [], patterns };
+  if (patterns.length > 0) await write(database, changed, changed);
+
+  const others = stored.patterns
+    .filter((pattern) => !PRESETS.some((preset) => samePattern(preset, pattern)))
+    .map((pattern) => ({ ...pattern, hidden: pattern.builtin }));
+  return { ...stored, patterns: [...PRESETS, ...others] };
 }
 
-/** Brings the stored presets up to date. One that is no longer bundled stays, hidden, for its songs. */
-async function seedPresets(database: Database, stored: readonly Pattern[]): Promise<Pattern[]> {
-  const known = new Set(stored.map((pattern) => JSON.stringify(pattern)));
-  const changed = PRESETS.filter((preset) => !known.has(JSON.stringify(preset)));
-  await database.withTransactionAsync(() => replace(database, PATTERNS, changed, changed));
-  const others = stored.filter(
-    (pattern) => !PRESETS.some((preset) => samePattern(preset, pattern)),
-  );
-  return [...PRESETS, ...others.map((pattern) => ({ ...pattern, hidden: pattern.builtin }))];
+/** One transaction, so that a library which turns out to be unreadable is not migrated or seeded. */
+async function openLibrary(database: Database, version: number): Promise<Library> {
+  let library!: Library;
+  await database.withTransactionAsync(async () => {
+    await migrate(database, version);
+    await database.execAsync(DEFINE_WRITE);
+    library = await seed(database, await read(database).catch(blame("damaged")));
+  });
+  return library;
 }
 
-/** The user's records that are in one library and not in the other. Edits share what they leave alone. */
+/** The records that are in one library and not in the other. Edits share what they leave alone. */
 function only(library: Library, other: Library): Library {
   const notIn = <T>(records: readonly T[], others: readonly T[]): T[] => {
     if (records === others) return [];
@@ -76,7 +76,7 @@ function only(library: Library, other: Library): Library {
     ...library,
     songs: notIn(library.songs, other.songs),
     shapes: notIn(library.shapes, other.shapes),
-    patterns: notIn(library.patterns, other.patterns).filter(({ builtin }) => !builtin),
+    patterns: notIn(library.patterns, other.patterns),
   };
 }
 
@@ -86,32 +86,27 @@ export function createSqliteRepository(open: () => Promise<Database>): Repositor
   async function connect(): Promise<Database> {
     if (connection) return connection;
     const database = await open();
-    await database.execAsync("PRAGMA foreign_keys = ON");
+    await database.execAsync("PRAGMA foreign_keys = ON; PRAGMA temp_store = MEMORY");
     connection = database;
     return database;
   }
 
   return {
     async load() {
-      const database = await connect().catch(blame("damaged"));
+      // Connecting reads nothing, so a failure there says nothing against the file.
+      const database = await connect().catch(blame("unwritable"));
       const version = await checkedVersion(database).catch(blame("damaged"));
-      await migrate(database, version).catch(blame("unwritable"));
-      const library = await read(database).catch(blame("damaged"));
-      const patterns = await seedPresets(database, library.patterns).catch(blame("unwritable"));
-      return { ...library, patterns };
+      return openLibrary(database, version).catch(blame("unwritable"));
     },
 
     async save(before, after) {
       const database = await connect();
-      const old = only(before, after);
+      const removed = only(before, after);
       // Whatever is written has passed the check that the next launch will make of it.
-      const fresh = librarySchema.parse(only(after, before));
-      await database.withTransactionAsync(async () => {
-        await replace(database, SHAPES, old.shapes, fresh.shapes);
-        await replace(database, PATTERNS, old.patterns, fresh.patterns);
-        await replace(database, SONGS, old.songs, fresh.songs);
-        await run(database, WRITE_SETTINGS, [{ ...fresh.settings, openSongId: fresh.openSongId }]);
-      });
+      const added = librarySchema.parse(only(after, before));
+      if ([...removed.patterns, ...added.patterns].some(({ builtin }) => builtin))
+        throw new Error("Presets are read-only");
+      await write(database, removed, added);
     },
   };
 }
