@@ -46,7 +46,9 @@ export function SongsScreen({ navigation }: BottomTabScreenProps<Tabs, "songs">)
     navigation.navigate("palette");
   }
 
-  const create = (): void =>
+  function create(): void {
+    // Fixed from the start, so that a double tap on OK makes one song.
+    const stamp = services.stamp();
     askText({
       title: t("songs.new"),
       initial: uniqueName(
@@ -55,11 +57,12 @@ export function SongsScreen({ navigation }: BottomTabScreenProps<Tabs, "songs">)
       ),
       errorOf: words.nameError,
       async submit(name) {
-        const saved = await library.edit((state) => createSong(state, name, services.stamp()));
+        const saved = await library.edit((state) => createSong(state, name, stamp));
         if (saved) navigation.navigate("palette");
         return saved;
       },
     });
+  }
 
   return (
     <TabScreen
