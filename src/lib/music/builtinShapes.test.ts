@@ -3,8 +3,11 @@ import { shapeLibrary } from "../../../scripts/shapes/library";
 import { CHARANGO, chord, grip, key, RONROCO, soundsAs } from "../../../test/music";
 import bundled from "../../data/shapes.json";
 import { bestGrip, BUILTIN_SHAPES } from "./builtinShapes";
-import { spanOf } from "./frets";
+import { voices } from "./chord";
+import { soundingSet, spanOf } from "./frets";
 import { fingersFor } from "./grips";
+import { PITCH_CLASSES } from "./pitch";
+import { QUALITIES } from "./quality";
 import { soundingChord } from "./shape";
 import { chordName } from "./spelling";
 
@@ -49,4 +52,11 @@ test("a grip serves the ronroco a fourth lower, and moves up with the capo", () 
 test("regenerating the library gives the committed file, with ids made of chord and grip", () => {
   expect(shapeLibrary()).toEqual(bundled);
   expect(bundled.find(({ name }) => name === "Am").id).toBe("9:m:2-0-0-0-0");
+});
+
+test("every chord that can be named has a grip, however rare", () => {
+  const wrong = QUALITIES.flatMap((quality) =>
+    PITCH_CLASSES.map((root) => ({ root, quality })),
+  ).filter((wanted) => !voices(soundingSet(bestGrip(wanted, CHARANGO), CHARANGO), wanted));
+  expect(wrong).toEqual([]);
 });

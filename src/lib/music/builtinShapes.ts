@@ -1,5 +1,6 @@
 import * as z from "zod/mini";
 import bundled from "../../data/shapes.json";
+import { cyclic } from "../list";
 import { type Chord, transposeChord } from "./chord";
 import type { Frets } from "./frets";
 import { easiestGrips } from "./grips";
@@ -55,16 +56,26 @@ export function shapesFor(sounding: Chord, setup: Setup): readonly BuiltinShape[
   return BY_CHORD.get(chordKey(onCharango(sounding, setup))) ?? [];
 }
 
-/** As `shapesFor`, but a rare chord that the library does not print gets its easiest grip. */
-export function anyShapesFor(sounding: Chord, setup: Setup): readonly BuiltinShape[] {
-  const printed = shapesFor(sounding, setup);
-  if (printed.length > 0) return printed;
-  const chord = onCharango(sounding, setup);
+const WORKED_OUT = new Map<string, readonly BuiltinShape[]>();
+
+function workOut(chord: Chord): BuiltinShape[] {
   return easiestGrips(chord)
     .slice(0, 1)
     .map((frets) => ({ id: null, name: "", chord, instrument: "charango", frets, builtin: true }));
 }
 
-export function bestGrip(sounding: Chord, setup: Setup): Frets | undefined {
-  return anyShapesFor(sounding, setup)[0]?.frets;
+/** As `shapesFor`, but a rare chord that the library does not print gets its easiest grip. */
+export function anyShapesFor(sounding: Chord, setup: Setup): readonly BuiltinShape[] {
+  const chord = onCharango(sounding, setup);
+  const key = chordKey(chord);
+  const known = BY_CHORD.get(key) ?? WORKED_OUT.get(key);
+  if (known) return known;
+  const shapes = workOut(chord);
+  WORKED_OUT.set(key, shapes);
+  return shapes;
+}
+
+/** Every chord has a grip on every setup. */
+export function bestGrip(sounding: Chord, setup: Setup): Frets {
+  return cyclic(anyShapesFor(sounding, setup), 0).frets;
 }

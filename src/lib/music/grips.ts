@@ -1,5 +1,5 @@
 import { indices } from "../list";
-import { type Chord, chordSet, voices } from "./chord";
+import { type Chord, chordSet, essentialSet } from "./chord";
 import {
   type Frets,
   HAND_SPAN,
@@ -45,16 +45,31 @@ function choicesOn(course: Course, chord: Chord): number[] {
   return course === 1 || course === 5 ? [...frets, MUTED] : frets;
 }
 
-/** Every grip that one hand can hold for this chord on a charango, easiest first. */
-export function easiestGrips(chord: Chord): Frets[] {
+function gripsWithin(span: number, chord: Chord): Frets[] {
   let grips: Frets[] = [[]];
   for (const course of COURSES) {
     const choices = choicesOn(course, chord);
-    grips = grips
-      .flatMap((grip) => choices.map((fret) => [...grip, fret]))
-      .filter((grip) => spanOf(grip) <= HAND_SPAN);
+    grips = grips.flatMap((grip) =>
+      choices
+        .filter(
+          (fret) => fret <= 0 || grip.every((held) => held <= 0 || Math.abs(fret - held) < span),
+        )
+        .map((fret) => [...grip, fret]),
+    );
   }
-  return grips
-    .filter((grip) => fingersFor(grip) <= FINGERS && voices(soundingSet(grip, CHARANGO), chord))
-    .sort((a, b) => effortOf(a, chord) - effortOf(b, chord));
+  const voiced = [chordSet(chord), essentialSet(chord)];
+  return grips.filter(
+    (grip) => voiced.includes(soundingSet(grip, CHARANGO)) && fingersFor(grip) <= FINGERS,
+  );
+}
+
+/**
+ * Every grip that one hand can hold for this chord on a charango, easiest first. A few rare chords
+ * have none, and get the least stretch instead: a card must sound its name in every key.
+ */
+export function easiestGrips(chord: Chord): Frets[] {
+  let grips: Frets[] = [];
+  for (let span = HAND_SPAN; span <= LAST_FRET && grips.length === 0; span++)
+    grips = gripsWithin(span, chord);
+  return grips.sort((a, b) => effortOf(a, chord) - effortOf(b, chord));
 }

@@ -1,8 +1,8 @@
-import { type Chord, transposeChord, voices } from "../music/chord";
+import { transposeChord } from "../music/chord";
 import { type Degree, degreeOf } from "../music/degree";
 import { sameFrets, slide, soundingSet } from "../music/frets";
 import { transposeKey } from "../music/key";
-import { type Shape, shapeShift, soundingChord, type UserShape } from "../music/shape";
+import { type Shape, shapeShift, type UserShape } from "../music/shape";
 import { chordName, spellNotes } from "../music/spelling";
 import type { ChordCard, Song } from "./song";
 import { wantedNotes } from "./voicing";
@@ -25,13 +25,12 @@ export interface CardFace {
 type Context = Pick<Song, "key" | "setup">;
 
 function fitOf(card: ChordCard, shape: Shape, { setup }: Context): Fit {
-  const notes = soundingSet(card.frets, setup);
-  if (notes === wantedNotes(shape, card.origin?.shift ?? 0)) {
+  if (soundingSet(card.frets, setup) === wantedNotes(shape, card.origin?.shift ?? 0)) {
     const asDrawn = sameFrets(card.frets, shape.frets);
     if (asDrawn && shapeShift(shape, setup) === 0 && card.origin?.shift === 0) return "exact";
     if (isSlideOf(card, shape)) return "shifted";
   }
-  return card.chord && voices(notes, card.chord) ? "replaced" : "stuck";
+  return card.chord ? "replaced" : "stuck";
 }
 
 function isSlideOf(card: ChordCard, shape: Shape): boolean {
@@ -40,8 +39,8 @@ function isSlideOf(card: ChordCard, shape: Shape): boolean {
   return slid !== null && sameFrets(slid, card.frets);
 }
 
-function soundName(card: ChordCard, chord: Chord | null, { key, setup }: Context): string {
-  return chord ? chordName(chord, key) : spellNotes(soundingSet(card.frets, setup), null, key);
+function soundName({ chord, frets }: ChordCard, { key, setup }: Context): string {
+  return chord ? chordName(chord, key) : spellNotes(soundingSet(frets, setup), null, key);
 }
 
 export function cardFace(
@@ -50,14 +49,14 @@ export function cardFace(
   userShapes: readonly UserShape[],
 ): CardFace {
   const { key, setup } = song;
-  const shape = card.origin && userShapes.find(({ id }) => id === card.origin?.shapeId);
+  const { chord, origin } = card;
+  const shape = origin && userShapes.find(({ id }) => id === origin.shapeId);
   const own = shape ? { shape, fit: fitOf(card, shape, song) } : null;
-  const chord = own?.fit === "stuck" ? soundingChord(own.shape, setup) : card.chord;
   const soundsAsSaved =
     own?.fit === "exact" || (own?.fit === "stuck" && shapeShift(own.shape, setup) === 0);
   const gripKey = transposeKey(key, -setup.capo);
   return {
-    title: soundsAsSaved ? own.shape.name : soundName(card, chord, song),
+    title: soundsAsSaved ? own.shape.name : soundName(card, song),
     degree: chord && degreeOf(chord, key),
     gripName:
       chord && setup.capo > 0 ? chordName(transposeChord(chord, -setup.capo), gripKey) : null,

@@ -18,11 +18,11 @@ export function transposeSong(song: Song, key: Key, shapes: readonly Shape[]): S
 export function standardCards(song: Song, key: Key): Card[] {
   const played = song.cards.filter(({ id }) => cardUses(song, id) > 0);
   const firstId = nextId(song.cards);
-  const standard = standardChords(key).flatMap((chord, index) => {
-    const voicing = voicingOfChord(chord, song.setup);
-    const fresh = voicing ? chordCard(firstId + index, voicing) : [];
-    return played.find((card) => sameChord(chordOf(card), chord)) ?? fresh;
-  });
+  const standard = standardChords(key).map(
+    (chord, index) =>
+      played.find((card) => sameChord(chordOf(card), chord)) ??
+      chordCard(firstId + index, voicingOfChord(chord, song.setup)),
+  );
   const kept = song.cards.filter(
     (card) => (card.type === "mute" || played.includes(card)) && !standard.includes(card),
   );

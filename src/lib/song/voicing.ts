@@ -16,9 +16,8 @@ export function voicingOfShape(shape: Shape, setup: Setup): Voicing {
   };
 }
 
-export function voicingOfChord(chord: Chord, setup: Setup): Voicing | null {
-  const frets = bestGrip(chord, setup);
-  return frets ? { chord, frets, origin: null } : null;
+export function voicingOfChord(chord: Chord, setup: Setup): Voicing {
+  return { chord, frets: bestGrip(chord, setup), origin: null };
 }
 
 /** Whether the card already plays this shape as drawn. */

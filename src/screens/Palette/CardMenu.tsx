@@ -101,7 +101,7 @@ export function CardMenu({ look, onClose }: SheetProps & { readonly look: CardLo
             shape={shape}
             actions={
               inUse ? (
-                <IconButton icon={Check} label={t("common.inUse")} look="soft" onPress={use} />
+                <IconButton icon={Check} label={t("common.inUse")} look="soft" onPress={onClose} />
               ) : (
                 <Button label={t("common.use")} testID="voicing-use" onPress={use} />
               )

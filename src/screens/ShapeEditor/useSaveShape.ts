@@ -5,9 +5,8 @@ import { useStores } from "../../hooks/useStores";
 import { useWords } from "../../hooks/useWords";
 import type { UserShape } from "../../lib/music/shape";
 import { chordName } from "../../lib/music/spelling";
-import { addShape, revoice } from "../../lib/song/palette";
 import type { CardId } from "../../lib/song/song";
-import { copyOfShape, saveShape, songsUsingShape, usesShape } from "../../lib/song/userShapes";
+import { copyOfShape, placeSaved, saveShape, songsUsingShape } from "../../lib/song/userShapes";
 import { tidyName } from "../../lib/text";
 import type { ShapeDraft } from "./useShapeDraft";
 
@@ -27,12 +26,10 @@ export function useSaveShape(
   async function commit(shape: UserShape): Promise<void> {
     if (!(await library.edit((state) => saveShape(state, shape)))) return;
     // A separate edit, so that a full palette does not cost the user the shape.
-    if (place) {
-      await library.editSong((song) => {
-        if (usesShape(song, shape.id)) return song;
-        return cardId === undefined ? addShape(song, shape) : revoice(song, cardId, shape);
-      });
-    }
+    if (place)
+      await library.editSong((song, { shapes }) =>
+        placeSaved(song, shape, { cardId, original }, shapes),
+      );
     leave();
   }
 
