@@ -43,7 +43,6 @@ for (const quality of QUALITIES) {
     }
   }
 }
-for (const names of NAMES_BY_NOTES.values()) names.sort((a, b) => tierOf(a) - tierOf(b));
 
 /** Roots from the most to the least at home in a key: the tonic, the rest of the scale, the others. */
 function strangeness({ root }: Chord, key: Key): number {
@@ -57,7 +56,12 @@ function strangeness({ root }: Chord, key: Key): number {
  */
 export function namesFor(notes: PitchSet, key: Key): Naming[] {
   return [...(NAMES_BY_NOTES.get(notes) ?? [])].sort(
-    (a, b) => tierOf(a) - tierOf(b) || strangeness(a.chord, key) - strangeness(b.chord, key),
+    (a, b) =>
+      tierOf(a) - tierOf(b) ||
+      strangeness(a.chord, key) - strangeness(b.chord, key) ||
+      QUALITIES.indexOf(a.chord.quality) - QUALITIES.indexOf(b.chord.quality) ||
+      // The inversions of a symmetrical chord, counted from the tonic so that no key is special.
+      pitchClass(a.chord.root - key.tonic) - pitchClass(b.chord.root - key.tonic),
   );
 }
 

@@ -9,6 +9,8 @@ import { MOST_NAMES, namesFor, nearestChords } from "./naming";
 import { type PitchClass, pitchesIn, type PitchSet, pitchSet } from "./pitch";
 import { CHORD_TYPES, PRINTED_QUALITIES } from "./quality";
 import { type Shape, soundingChord, type UserShape } from "./shape";
+import { normalise } from "./typed/normalise";
+import { leadingNotes } from "./typed/noteNames";
 import { type ChordReading, readChord } from "./typed/readChord";
 import { readFrets } from "./typed/readFrets";
 import { readNotes } from "./typed/readNotes";
@@ -59,10 +61,16 @@ function ownWhere({ own }: Catalogue, matches: (entry: Entry) => boolean): Shape
   return own.filter(matches).map(({ shape }) => shape);
 }
 
+/** A shape also goes by its other names, though a plain Am is no C6 that lost its fifth. */
+function sounds({ chord, notes }: Entry, wanted: Chord): boolean {
+  if (sameChord(chord, wanted) || notes === chordSet(wanted)) return true;
+  return voices(notes, wanted) && pitchesIn(notes).length > 3;
+}
+
 /** Every way to play the chord, the user's own first. */
 export function voicingsOf(wanted: Chord, catalogue: Catalogue): Shape[] {
   return [
-    ...ownWhere(catalogue, ({ chord, notes }) => sameChord(chord, wanted) || voices(notes, wanted)),
+    ...ownWhere(catalogue, (entry) => sounds(entry, wanted)),
     ...anyShapesFor(wanted, catalogue.setup),
   ];
 }
@@ -89,13 +97,27 @@ function chordsNear(notes: PitchSet, key: Key): Chord[] {
   );
 }
 
-/** The chords that a half-typed symbol such as "Asu" is on its way to. */
+function bare(symbol: string): string {
+  return fold(symbol).replace(/[ ()]/g, "");
+}
+
+/** The chords that a half-typed symbol such as "Asu" or "Ladi" is on its way to. */
 function completionsOf(query: string, language: Language): Chord[] {
-  const [, root = "", rest = ""] = /^(.[#b]?) ?(.+)$/.exec(query) ?? [];
-  const chord = readChord(root, language)?.chords[0];
-  return chord
-    ? onRoot(chord.root).filter(({ quality }) => fold(CHORD_TYPES[quality].suffix).startsWith(rest))
-    : [];
+  const text = normalise(query);
+  return leadingNotes(text).flatMap((note) => {
+    const root = readChord(note.text, language)?.chords[0].root ?? note.pitch;
+    const rest = bare(text.slice(note.text.length));
+    return onRoot(root).filter(({ quality }) => bare(CHORD_TYPES[quality].suffix).startsWith(rest));
+  });
+}
+
+/** The built-in shapes of exactly these notes. If only a rare chord has them, its grip stands in. */
+function builtinsSounding(notes: PitchSet, key: Key, setup: Setup): readonly Shape[] {
+  const chords = namesFor(notes, key).flatMap(({ chord }) => (voices(notes, chord) ? chord : []));
+  const printed = chords.flatMap((chord) => shapesFor(chord, setup));
+  if (printed.length === 0)
+    return chords.slice(0, 1).flatMap((chord) => anyShapesFor(chord, setup));
+  return printed.filter(({ frets }) => soundingSet(frets, setup) === notes);
 }
 
 function read(query: string, language: Language): Reading | null {
@@ -124,19 +146,16 @@ function matchesOf(reading: Reading, catalogue: Catalogue): Matches {
     reading.as === "frets" ? soundingSet(reading.frets, setup) : pitchSet(reading.notes);
   // People list a chord's notes from its root.
   const home = reading.as === "notes" ? { ...key, tonic: reading.notes[0] ?? key.tonic } : key;
-  const chords = chordsNear(notes, home);
   const sameNotes = [
     ...ownWhere(catalogue, (entry) => entry.notes === notes),
-    ...chords
-      .flatMap((chord) => shapesFor(chord, setup))
-      .filter(({ frets }) => soundingSet(frets, setup) === notes),
+    ...builtinsSounding(notes, home, setup),
   ];
   return {
     exact: sameNotes.filter(
       ({ frets }) => reading.as === "notes" || sameFrets(frets, reading.frets),
     ),
     otherwise: [],
-    related: easiestOfEach(chords, setup),
+    related: easiestOfEach(chordsNear(notes, home), setup),
   };
 }
 
@@ -152,7 +171,7 @@ export function search(query: string, language: Language, catalogue: Catalogue):
     : {
         exact: partly,
         otherwise: [],
-        related: easiestOfEach(completionsOf(folded, language), catalogue.setup),
+        related: easiestOfEach(completionsOf(query, language), catalogue.setup),
       };
 
   const listed = new Set<Shape>();
