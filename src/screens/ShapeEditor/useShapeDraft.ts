@@ -2,16 +2,17 @@ import { useState } from "react";
 import { type Draft, useDraft } from "../../hooks/useDraft";
 import { useLanguage } from "../../hooks/useLanguage";
 import { useSong, useStores } from "../../hooks/useStores";
-import { type Chord, sameChord } from "../../lib/music/chord";
+import { type Chord, sameChord, transposeChord } from "../../lib/music/chord";
 import { ALL_OPEN, type Frets, sameFrets, soundingSet } from "../../lib/music/frets";
 import { type Instrument, withoutCapo } from "../../lib/music/instrument";
 import { type Key, transposeKey } from "../../lib/music/key";
 import { type Naming, namesFor } from "../../lib/music/naming";
 import type { PitchSet } from "../../lib/music/pitch";
-import type { UserShape } from "../../lib/music/shape";
+import type { Shape, UserShape } from "../../lib/music/shape";
+import { type Label, retype, settleLabel } from "../../lib/music/shapeLabel";
 import { chordName } from "../../lib/music/spelling";
-import { readChord } from "../../lib/music/typed/readChord";
-import { nameProblem } from "../../lib/text";
+import { openSong } from "../../lib/song/library";
+import { chordOf, type Song } from "../../lib/song/song";
 import type { Routes } from "../../routes";
 
 export interface ShapeDraft {
@@ -24,12 +25,25 @@ export interface ShapeDraft {
   readonly notes: PitchSet;
   readonly gripKey: Key;
   readonly names: readonly Naming[];
-  /** The tapped name, else the typed one if it fits, else the best. */
   readonly chord: Chord | null;
   readonly unsaved: boolean;
   setInstrument(instrument: Instrument): void;
   setName(name: string): void;
   pick(chord: Chord): void;
+}
+
+type Start = Pick<Shape, "frets" | "instrument" | "name" | "chord">;
+
+/** A new shape drawn from a card starts as that card's chord, since 00000 is both Am7 and C6. */
+function newShape({ setup, cards }: Song, params: Routes["ShapeEditor"]): Start {
+  const card = cards.find(({ id }) => id === params.cardId);
+  const sounding = card ? chordOf(card) : null;
+  return {
+    frets: params.frets ?? ALL_OPEN,
+    instrument: setup.instrument,
+    name: params.name ?? "",
+    chord: sounding && transposeChord(sounding, -setup.capo),
+  };
 }
 
 export function useShapeDraft(params: Routes["ShapeEditor"]): ShapeDraft {
@@ -39,33 +53,20 @@ export function useShapeDraft(params: Routes["ShapeEditor"]): ShapeDraft {
   const [original] = useState(() =>
     library.getState().shapes.find(({ id }) => id === params.shapeId),
   );
-  const start = original ?? {
-    frets: params.frets ?? ALL_OPEN,
-    instrument: setup.instrument,
-    name: params.name ?? "",
-    chord: null,
-  };
+  const [start] = useState(() => original ?? newShape(openSong(library.getState()), params));
 
   const frets = useDraft(start.frets);
   const [instrument, setInstrument] = useState(start.instrument);
-  const [label, setLabel] = useState({ name: start.name, picked: start.chord });
+  const [label, setLabel] = useState<Label>({
+    name: start.name,
+    chord: start.chord,
+    tapped: false,
+  });
 
   const gripKey = transposeKey(key, -setup.capo);
   const notes = soundingSet(frets.value, withoutCapo(instrument));
   const names = namesFor(notes, gripKey);
-  const fits = (chord: Chord | null): boolean =>
-    names.some((naming) => sameChord(naming.chord, chord));
-
-  // A name that a tap filled in goes when the grip stops sounding it. The user's own words stay.
-  const { picked } = label;
-  const outdated = picked !== null && !fits(picked) && label.name === chordName(picked, gripKey);
-  const name = outdated ? "" : label.name;
-  const typed = nameProblem(name)
-    ? []
-    : [name, name.trim().split(/\s/)[0] ?? ""].flatMap(
-        (text) => readChord(text, language)?.chords ?? [],
-      );
-  const chord = [picked, ...typed].find(fits) ?? names[0]?.chord ?? null;
+  const { name, chord } = settleLabel(label, names, language);
 
   return {
     original,
@@ -80,9 +81,9 @@ export function useShapeDraft(params: Routes["ShapeEditor"]): ShapeDraft {
       !sameFrets(frets.value, start.frets) ||
       instrument !== start.instrument ||
       name !== start.name ||
-      picked !== start.chord,
+      (label.tapped && !sameChord(chord, start.chord)),
     setInstrument,
-    setName: (text) => setLabel({ name: text, picked: outdated ? null : picked }),
-    pick: (tapped) => setLabel({ name: chordName(tapped, gripKey), picked: tapped }),
+    setName: (text) => setLabel(retype(label, text, names)),
+    pick: (tapped) => setLabel({ name: chordName(tapped, gripKey), chord: tapped, tapped: true }),
   };
 }
