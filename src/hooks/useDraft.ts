@@ -1,35 +1,38 @@
 import { useCallback, useState } from "react";
-import { record, startHistory, undo } from "../lib/history";
+import { type History, record, startHistory, undo } from "../lib/history";
 
 export interface Draft<T> {
   readonly value: T;
   readonly canUndo: boolean;
   change(edit: (value: T) => T): void;
-  /** Shows an edit while a finger is still down, without a step of undo. */
+  /** Shows an edit that is still under way, without a step of undo. */
   attempt(edit: (value: T) => T): void;
   undo(): void;
 }
 
-/** An unsaved value with undo. */
+function showing<T>(history: History<T>): { history: History<T>; value: T } {
+  return { history, value: history.present };
+}
+
+/** An edit that changes nothing is no step of undo. */
+function keep<T>(history: History<T>, value: T): History<T> {
+  return value === history.present ? history : record(history, value);
+}
+
+/** An unsaved value with undo. Edits and undo both start from what is shown. */
 export function useDraft<T>(initial: T): Draft<T> {
-  const [state, setState] = useState({
-    history: startHistory(initial),
-    attempted: null as T | null,
-  });
+  const [state, setState] = useState(() => showing(startHistory(initial)));
   const change = useCallback((edit: (value: T) => T) => {
-    setState(({ history }) => ({
-      history: record(history, edit(history.present)),
-      attempted: null,
-    }));
+    setState(({ history, value }) => showing(keep(history, edit(value))));
   }, []);
   const attempt = useCallback((edit: (value: T) => T) => {
-    setState(({ history }) => ({ history, attempted: edit(history.present) }));
+    setState(({ history, value }) => ({ history, value: edit(value) }));
   }, []);
   return {
-    value: state.attempted ?? state.history.present,
-    canUndo: state.history.past.length > 0,
+    value: state.value,
+    canUndo: state.history.past.length > 0 || state.value !== state.history.present,
     change,
     attempt,
-    undo: () => setState(({ history }) => ({ history: undo(history), attempted: null })),
+    undo: () => setState(({ history, value }) => showing(undo(keep(history, value)))),
   };
 }

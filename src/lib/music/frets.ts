@@ -15,6 +15,7 @@ export const ALL_OPEN: Frets = COURSES.map(() => 0);
 export const ALL_MUTED: Frets = COURSES.map(() => MUTED);
 
 export function withFret(frets: Frets, course: Course, fret: number): Frets {
+  if (fretOf(frets, course) === fret) return frets;
   return COURSES.map((each) => (each === course ? fret : fretOf(frets, each)));
 }
 

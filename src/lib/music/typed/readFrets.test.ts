@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { anyFrets, grip } from "../../../../test/music";
 import { printFrets } from "../frets";
 import { fretsSchema } from "../schema";
-import { readFrets } from "./readFrets";
+import { fretsSoFar, readFrets } from "./readFrets";
 
 // oxfmt-ignore
 const SPELLINGS = {
@@ -78,4 +78,20 @@ test("any text gives a valid grip or a problem", () => {
     }),
     { numRuns: 1000 },
   );
+});
+
+test.each([
+  ["", [0, 0, 0, 0, 0]],
+  ["23", [2, 3, 0, 0, 0]],
+  [" ２３", [2, 3, 0, 0, 0]],
+  ["2-3-", [2, 3, 0, 0, 0]],
+  ["12", [1, 2, 0, 0, 0]],
+  ["12 ", [12, 0, 0, 0, 0]],
+  ["x 10 12", [-1, 10, 12, 0, 0]],
+  ["8(10)98", [8, 10, 9, 8, 0]],
+  ["2 13", null],
+  ["2q", null],
+  ["222222", null],
+])("half-typed %j draws %j", (text, frets) => {
+  expect(fretsSoFar(text)).toEqual(frets);
 });

@@ -46,11 +46,15 @@ function fretFor(entry: string): number {
   return entry === "x" ? MUTED : Number(entry);
 }
 
-/** Frets as charts write them, from course 5 to course 1, or what is wrong with them. */
-export function readFrets(text: string): FretsReading {
-  const plain = normalise(text)
+function plainFrets(text: string): string {
+  return normalise(text)
     .replace(/[X×✕✖✗✘☓хХ]/g, "x")
     .replace(/[oO°]/g, "0");
+}
+
+/** Frets as charts write them, from course 5 to course 1, or what is wrong with them. */
+export function readFrets(text: string): FretsReading {
+  const plain = plainFrets(text);
   const sign = UNKNOWN_SIGN.exec(plain)?.[0];
   if (sign) return { problem: { cause: "sign", sign } };
 
@@ -60,4 +64,14 @@ export function readFrets(text: string): FretsReading {
   if (entries.length !== COURSES.length)
     return { problem: { cause: "count", count: entries.length } };
   return { frets: entries.map(fretFor) };
+}
+
+/** Half-typed frets, with the courses that are still to come left open. */
+export function fretsSoFar(text: string): Frets | null {
+  const reading = readFrets(text);
+  if ("frets" in reading) return reading.frets;
+  if (reading.problem.cause !== "count" || reading.problem.count > COURSES.length) return null;
+  // "12" is on its way to "12020", until a separator shows that it is one fret.
+  const entries = /^1[0-2](?=[ ,-]+$)/.exec(text) ?? entriesOf(plainFrets(text));
+  return COURSES.map((_, index) => fretFor(entries[index] ?? "0"));
 }
