@@ -26,7 +26,7 @@ test.each([
   ["Agudo", "F#", CAPO_2, "D♯m", "11040", "replaced"],
   ["Racimo", "D", CHARANGO, "C♯ D", "x2x4x", "shifted"],
   ["Racimo", "B", CHARANGO, "Racimo", "x0x2x", "stuck"],
-  ["Racimo", "Db", CAPO_2, "C♯ D", "x0x2x", "stuck"],
+  ["Racimo", "Db", CAPO_2, "D♭ D", "x0x2x", "stuck"],
 ])("%s, taken from C to %s on %j, shows %s and plays %s", (name, to, setup, title, frets, fit) => {
   const placed = addShape(
     songIn("C"),
