@@ -119,7 +119,7 @@ export const PRESET_GROUPS: readonly PresetGroup[] = [
   } },
   { genre: "diablada", meter: "6/8", tempo: 132, version: 1, hidden: true, lines: {
     basic:   "D...u. D...u.",
-    repique: "D...u. D.r...",
+    repique: "D...u. D.r.r.",
     muted:   "D...u. X...u.",
     ending:  "D...u. D.u.d. | D..... X.....",
   } },

@@ -3,10 +3,12 @@ import { Refusal } from "../refusal";
 import {
   DEFAULT_PATTERN,
   type Pattern,
+  patternAt,
   type PatternRef,
   refOf,
   samePattern,
 } from "../rhythm/pattern";
+import { PRESETS } from "../rhythm/presets";
 import { isSequenceEmpty } from "./sequence";
 import type { Song } from "./song";
 
@@ -44,9 +46,9 @@ export function usesPattern(song: Song, pattern: PatternRef): boolean {
 /** In the sequence, the pattern before it plays on. */
 export function forgetPattern(song: Song, pattern: PatternRef): Song {
   if (!usesPattern(song, pattern)) return song;
-  return {
-    ...withoutSlot(song, pattern),
-    activePattern: samePattern(song.activePattern, pattern) ? DEFAULT_PATTERN : song.activePattern,
-    patternLane: song.patternLane.filter((event) => !samePattern(event.pattern, pattern)),
-  };
+  const patternLane = song.patternLane.filter((event) => !samePattern(event.pattern, pattern));
+  const rest = { ...withoutSlot(song, pattern), patternLane };
+  return samePattern(song.activePattern, pattern)
+    ? choosePattern(rest, patternAt(PRESETS, DEFAULT_PATTERN))
+    : rest;
 }
