@@ -37,7 +37,8 @@ export function usePatternPreview(
     });
     return () => {
       unsubscribe();
-      if (player.getState().activity !== "held") player.stop();
+      const { activity } = player.getState();
+      if (activity !== "held" && activity !== "song") player.stop();
     };
   }, [player, previewing]);
 }

@@ -5,6 +5,7 @@ import {
   type CourseMask,
   plainStep,
   patternAt,
+  samePattern,
   type Step,
 } from "../lib/rhythm/pattern";
 import { type Library, openSong } from "../lib/song/library";
@@ -18,7 +19,7 @@ import {
   startGroove,
   steerGroove,
 } from "../lib/sound/groove";
-import type { Direction } from "../lib/sound/samples";
+import { type Direction, SAMPLE_RATE } from "../lib/sound/samples";
 import { createStrings } from "../lib/sound/strings";
 import { type Fingering, fingeringOf, notesOf } from "../lib/sound/stroke";
 import {
@@ -46,7 +47,7 @@ export interface PlayerStore extends StoreApi<PlayerState> {
   strum(fingering: Fingering, direction?: Direction, strings?: CourseMask): void;
   /** Loops the song's pattern on a card until the returned function is called. The newest hold wins. */
   hold(cardId: CardId): () => void;
-  /** Loops a pattern. Called again while that plays, it keeps the beat. */
+  /** Loops a pattern. An edit of the one that is playing keeps the beat, and another starts at once. */
   preview(wish: GrooveWish): void;
   playSong(fromBar: number): void;
   /** Cancels what is queued and lets the last chord ring. */
@@ -89,23 +90,27 @@ export function createPlayerStore(
     );
   }
 
-  function loop(kind: "held" | "preview", wish: GrooveWish): void {
+  function loop(kind: "held" | "preview", wish: GrooveWish, inPhase: boolean): void {
     const time = soon();
-    const carriesOn = activity() === kind || (kind === "held" && time < inPhaseUntil);
-    groove = groove && carriesOn ? steerGroove(groove, wish, time) : startGroove(wish, time);
-    transport.perform(grooveScore(groove, openSong(library.getState()).seed), time);
+    const { seed } = openSong(library.getState());
+    groove = groove && inPhase ? steerGroove(groove, wish, time) : startGroove(wish, time, seed);
+    transport.perform(grooveScore(groove), time);
+    inPhaseUntil = -Infinity;
     store.setState({ activity: kind });
   }
 
   function followHolds(): void {
-    const { patterns } = library.getState();
     const { cards, setup, tempo, activePattern } = openSong(library.getState());
-    const pattern = patternAt(patterns, activePattern);
     const card = cards.find(({ id }) => id === holds.at(-1)?.cardId);
-    if (card) return loop("held", { pattern, tempo, fingering: fingeringOf(card, setup) });
-    if (activity() !== "held") return;
-    stop();
-    inPhaseUntil = soon() + 60 / tempo;
+    if (card) {
+      const pattern = patternAt(library.getState().patterns, activePattern);
+      const wish = { pattern, tempo, fingering: fingeringOf(card, setup) };
+      output.whenAwake(() => loop("held", wish, activity() === "held" || soon() < inPhaseUntil));
+    } else {
+      const sounded = activity() === "held";
+      stop();
+      if (sounded) inPhaseUntil = soon() + 60 / tempo;
+    }
   }
 
   function takeWish(): TakeWish {
@@ -126,7 +131,8 @@ export function createPlayerStore(
   }
 
   function stop(): void {
-    transport.perform(null, soon());
+    // A frame later, so that a press that is over before the clock has moved keeps its stroke.
+    transport.perform(null, soon() + 1 / SAMPLE_RATE);
     output.forgetWaiting();
     holds = [];
     inPhaseUntil = -Infinity;
@@ -135,7 +141,7 @@ export function createPlayerStore(
 
   library.subscribe((now, before) => {
     if (now.openSongId !== before.openSongId) stop();
-    else if (activity() === "held") followHolds();
+    else if (holds.length > 0) followHolds();
     else followSong();
   });
   store.subscribe((now, before) => {
@@ -160,15 +166,20 @@ export function createPlayerStore(
     hold(cardId) {
       const hold = { cardId };
       holds.push(hold);
-      output.whenAwake(followHolds);
+      followHolds();
       return () => {
         const wasNewest = holds.at(-1) === hold;
         holds = holds.filter((other) => other !== hold);
-        if (wasNewest && activity() === "held") followHolds();
+        if (wasNewest) followHolds();
       };
     },
 
-    preview: (wish) => output.whenAwake(() => loop("preview", wish)),
+    preview: (wish) =>
+      output.whenAwake(() => {
+        holds = [];
+        const previewed = activity() === "preview" ? groove?.playing.pattern : undefined;
+        loop("preview", wish, previewed !== undefined && samePattern(previewed, wish.pattern));
+      }),
 
     playSong: (fromBar) =>
       output.whenAwake(() => {

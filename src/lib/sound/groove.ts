@@ -5,11 +5,12 @@ import {
   type Bpm,
   type Seconds,
   secondsPerTick,
+  snapDown,
   stepTicks,
   type Ticks,
 } from "../rhythm/meter";
 import { type Pattern, samePattern } from "../rhythm/pattern";
-import { MOST_FEEL, patternHit, type Score } from "./score";
+import { firstFreeTick, hasBegun, patternHit, type Score } from "./score";
 import type { Fingering } from "./stroke";
 import { steadyTempo, type TempoMap, tickAt, withPace } from "./tempoMap";
 
@@ -28,6 +29,7 @@ interface Section {
 /** A pattern looping on one chord, in the pattern's own beat and bar. */
 export interface Groove {
   readonly tempoMap: TempoMap;
+  readonly seed: number;
   readonly fingering: Fingering;
   readonly playing: Section;
   /** A switch that waits for its bar line. */
@@ -38,47 +40,58 @@ function sectionAt({ playing, next }: Groove, tick: Ticks): Section {
   return next && tick >= next.start ? next : playing;
 }
 
-export function startGroove({ pattern, tempo, fingering }: GrooveWish, time: Seconds): Groove {
+export function startGroove(
+  { pattern, tempo, fingering }: GrooveWish,
+  time: Seconds,
+  seed: number,
+): Groove {
   const tempoMap = steadyTempo(0, time, secondsPerTick(tempo, pattern.meter));
-  return { tempoMap, fingering, playing: { pattern, start: 0 }, next: null };
+  return { tempoMap, seed, fingering, playing: { pattern, start: 0 }, next: null };
 }
 
-/** Keeps the beat. Chord, tempo and edits apply at once, and another pattern at the next bar. */
+/** A bar whose downbeat was played early has begun, and a switch to it would strike twice. */
+function nextBar(groove: Groove, time: Seconds): Ticks {
+  const tick = tickAt(groove.tempoMap, time);
+  const { pattern, start } = sectionAt(groove, tick);
+  const bar = barTicks(pattern.meter);
+  const line = start + snapDown(tick - start, bar) + bar;
+  return hasBegun(grooveScore(groove), line, time) ? line + bar : line;
+}
+
+/**
+ * Keeps the beat. Chord and edits apply at once, a tempo after the strokes that are queued, and
+ * another pattern at the next bar.
+ */
 export function steerGroove(
   groove: Groove,
   { pattern, tempo, fingering }: GrooveWish,
   time: Seconds,
 ): Groove {
-  const tick = tickAt(groove.tempoMap, time);
-  const current = sectionAt(groove, tick);
-  const playing = samePattern(current.pattern, pattern) ? { ...current, pattern } : current;
-  // Strokes that may already have been played early keep their time.
-  const unplayed = tickAt(groove.tempoMap, time + MOST_FEEL);
-  const tempoMap = withPace(
-    groove.tempoMap,
-    unplayed,
-    secondsPerTick(tempo, playing.pattern.meter),
-  );
-  if (playing.pattern === pattern) return { tempoMap, fingering, playing, next: null };
+  const current = sectionAt(groove, tickAt(groove.tempoMap, time));
+  const stays = samePattern(current.pattern, pattern);
+  const playing = stays ? { ...current, pattern } : current;
+  const next = stays ? null : { pattern, start: nextBar(groove, time) };
 
-  const bar = barTicks(playing.pattern.meter);
-  const start = playing.start + (Math.floor((tick - playing.start) / bar) + 1) * bar;
-  return {
-    tempoMap: withPace(tempoMap, start, secondsPerTick(tempo, pattern.meter)),
-    fingering,
-    playing,
-    next: { pattern, start },
-  };
+  // A switch that was still waiting takes the pace of its meter away with it.
+  const waiting = groove.next === current ? null : groove.next;
+  const from = Math.min(firstFreeTick(grooveScore(groove), time), waiting?.start ?? Infinity);
+  const paced = withPace(groove.tempoMap, from, secondsPerTick(tempo, playing.pattern.meter));
+  const tempoMap = next ? withPace(paced, next.start, secondsPerTick(tempo, pattern.meter)) : paced;
+  return { ...groove, tempoMap, fingering, playing, next };
 }
 
-export function grooveScore(groove: Groove, seed: number): Score {
+export function grooveScore(groove: Groove): Score {
   return {
     tempoMap: groove.tempoMap,
-    seed,
+    seed: groove.seed,
     end: Infinity,
     hitAt(tick) {
       const { pattern, start } = sectionAt(groove, tick);
-      return patternHit(pattern, tick - start, groove.fingering);
+      const hit = patternHit(pattern, tick - start, groove.fingering);
+      // A pattern comes in exactly on its bar line, so it can be asked for until the last moment.
+      return hit && tick === start
+        ? { ...hit, humanize: 0, step: { ...hit.step, offsetMs: 0 } }
+        : hit;
     },
   };
 }

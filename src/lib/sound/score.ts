@@ -4,6 +4,7 @@ import { canSwing, EIGHTH, type Seconds, stepTicks, type Ticks } from "../rhythm
 import type { Pattern, Step } from "../rhythm/pattern";
 import { seededSpread } from "./random";
 import type { SampleId } from "./samples";
+import { LOOK_AHEAD } from "./sink";
 import { type Fingering, type Note, notesOf } from "./stroke";
 import { type TempoMap, tickAt, timeAt } from "./tempoMap";
 
@@ -27,7 +28,7 @@ export interface Score {
 }
 
 const HUMANIZE_MS = 0.2;
-const CLICK_GAIN = 0.5;
+const CLICK_GAIN = 0.4;
 
 /** The furthest that an offset and humanize together can move a stroke. */
 export const MOST_FEEL: Seconds = (LIMITS.offsetMs.max + LIMITS.feel.max * HUMANIZE_MS) / 1000;
@@ -84,9 +85,7 @@ function strokeNotes(score: Score, placed: Placed): Note[] {
   const { tick, hit } = placed;
   const time = feltTime(score, placed);
   const next = neighbour(score, tick, 1);
-  const room = next
-    ? feltTime(score, next) - time
-    : timeAt(score.tempoMap, tick + EIGHTH) - timeAt(score.tempoMap, tick);
+  const room = (next ? feltTime(score, next) : timeAt(score.tempoMap, tick + EIGHTH)) - time;
   const roomy = !next || next.tick - tick >= EIGHTH;
   return notesOf({
     step: hit.step,
@@ -96,6 +95,22 @@ function strokeNotes(score: Score, placed: Placed): Note[] {
     roomy,
     seed: score.seed + tick,
   });
+}
+
+/** Whether the stroke written at this tick has begun. Feel can bring it ahead of the tick. */
+export function hasBegun(score: Score, tick: Ticks, time: Seconds): boolean {
+  const hit = score.hitAt(tick);
+  return hit !== null && feltTime(score, { tick, hit }) < time;
+}
+
+/** The first tick at which the pace can change without moving a note that is played or queued. */
+export function firstFreeTick(score: Score, time: Seconds): Ticks {
+  const tick = Math.ceil(tickAt(score.tempoMap, time + LOOK_AHEAD + MOST_FEEL));
+  const last = neighbour(score, tick, -1);
+  if (last?.hit.step.stroke !== "repique") return tick;
+  // A run is spread over the time until the next stroke, so it finishes at the pace it began in.
+  const next = neighbour(score, last.tick, 1);
+  return Math.max(tick, next ? next.tick + next.hit.swing : last.tick + EIGHTH);
 }
 
 /**

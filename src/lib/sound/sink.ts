@@ -4,6 +4,9 @@ import type { SampleId } from "./samples";
 /** Short enough to sound like a finger landing, long enough not to click. */
 export const DAMP_FADE: Seconds = 0.006;
 
+/** How early notes are queued: enough to ride out a busy screen, and few for a phone to hold. */
+export const LOOK_AHEAD: Seconds = 0.25;
+
 /** One scheduled sample. */
 export interface Voice {
   /** Fades it out in a straight line, from `atTime` until `DAMP_FADE` later. */

@@ -1,7 +1,7 @@
 import type { Course } from "../music/instrument";
 import type { Seconds } from "../rhythm/meter";
 import { SAMPLE_RATE } from "./samples";
-import type { Sink, Voice } from "./sink";
+import { LOOK_AHEAD, type Sink, type Voice } from "./sink";
 import type { Note } from "./stroke";
 
 /** The instrument: each course has one voice, and a new note on it fades the one before. */
@@ -16,9 +16,6 @@ interface Sounded {
   readonly voice: Voice | null;
 }
 
-/** More notes than a course ever has queued, so the one that is ringing is always remembered. */
-const REMEMBERED = 32;
-
 /** On whole frames, the audio graph and the export mixer give the same samples. */
 function onFrame(time: Seconds): Seconds {
   return Math.round(time * SAMPLE_RATE) / SAMPLE_RATE;
@@ -30,6 +27,11 @@ function takeBack(history: Sounded[], unwanted: (note: Note) => boolean): void {
     last.voice?.cancel();
     if (last.note.course !== null) history.at(-1)?.voice?.sustain();
   }
+}
+
+/** On a phone each voice holds a copy of its sample, so those that cannot ring again are let go. */
+function forgetFinished(history: Sounded[], latestCue: Seconds): void {
+  while ((history[1]?.note.time ?? Infinity) < latestCue - LOOK_AHEAD) history.shift();
 }
 
 export function createStrings(sink: Sink): Strings {
@@ -55,7 +57,7 @@ export function createStrings(sink: Sink): Strings {
       voice: note.sample === null ? null : sink.play(note.sample, time, note.gain),
     });
     ringing?.voice?.damp(time);
-    if (history.length > REMEMBERED) history.shift();
+    forgetFinished(history, note.cue);
   }
 
   return {

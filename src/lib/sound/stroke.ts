@@ -51,7 +51,14 @@ export interface Note {
 
 /** Puts ordinary strumming near −6 dBFS. There is no limiter after it. */
 const LEVEL = 0.3;
-const GAIN = { accent: 1.35, up: 0.72, borrowedUp: 0.85, repique: 0.8, variation: 0.1 } as const;
+const GAIN = {
+  accent: 1.35,
+  up: 0.72,
+  borrowedUp: 0.85,
+  repique: 0.8,
+  choked: 0.75,
+  variation: 0.1,
+} as const;
 /** From the first course to the last. */
 const SWEEP = { plain: 0.022, accent: 0.014, quick: 0.011 } as const;
 const CHOKE: Seconds = 0.045;
@@ -129,8 +136,9 @@ export function notesOf({ step, fingering, time, room, roomy, seed }: TimedStrok
     case "chasquido":
       return [
         knock("chasquido"),
-        ...sweep("down", time, Math.min(SWEEP.quick, room / 2)),
-        ...stopAll(time + Math.min(CHOKE, room)),
+        ...sweep("down", time, Math.min(SWEEP.quick, room / 2), GAIN.choked),
+        // Always ahead of the next stroke, which would otherwise take the choke back.
+        ...stopAll(time + Math.min(CHOKE, room * 0.9)),
       ];
     case "golpe":
       return [knock("golpe"), ...ringOn(COURSES)];

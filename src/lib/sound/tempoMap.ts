@@ -14,7 +14,7 @@ interface Anchor {
 export type TempoMap = readonly [Anchor, ...Anchor[]];
 
 /** Enough to reach back past any stroke still sounding while a tempo slider is dragged. */
-const ANCHORS_KEPT = 32;
+const ANCHORS_KEPT = 64;
 
 export function steadyTempo(tick: Ticks, time: Seconds, pace: Seconds): TempoMap {
   return [{ tick, time, pace }];

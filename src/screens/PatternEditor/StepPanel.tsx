@@ -38,7 +38,7 @@ export function StepPanel({ index, step, onChange }: Props): ReactNode {
             label={t(`stroke.${stroke}.name`)}
             selected={stroke === step.stroke}
             testID={`stroke-${stroke}`}
-            onPress={() => onChange({ stroke })}
+            onPress={() => stroke !== step.stroke && onChange({ stroke })}
           />
         ))}
         <Chip
