@@ -108,6 +108,7 @@ export function StackScreen({
 }: Props & { readonly actions?: ReactNode }): ReactNode {
   const { t } = useWords();
   const { goBack } = useNavigation();
+  const { width } = useWindowDimensions();
   return (
     <KeyboardAvoidingView behavior="padding" style={layout.fill}>
       <SafeAreaView style={layout.fill}>
@@ -123,7 +124,12 @@ export function StackScreen({
                 testID="back"
                 onPress={goBack}
               />
-              <Text role="heading" variant="heading" numberOfLines={2} style={layout.shrink}>
+              <Text
+                role="heading"
+                variant={variantToFit(title, width - TITLE_MARGINS, "heading", "control")}
+                numberOfLines={2}
+                style={layout.shrink}
+              >
                 {title}
               </Text>
             </>

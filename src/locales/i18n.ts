@@ -1,3 +1,5 @@
+// Hermes has no plural rules of its own.
+import "intl-pluralrules";
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
 import { firstSpoken, type Language, LANGUAGES } from "../lib/language";

@@ -4,7 +4,7 @@ import { layout } from "../../themes/layout";
 import { themed } from "../../themes/theme";
 import { RADIUS, SPACE, tint, type Tone, TOUCH, WARNING } from "../../themes/tokens";
 import { type Glyph, Icon } from "./Icon";
-import { Text } from "./Text";
+import { Text, variantToFit } from "./Text";
 import { Touchable, type TouchableProps } from "./Touchable";
 
 type Look = "outline" | "solid" | "soft" | "bare" | "warning";
@@ -16,6 +16,9 @@ const INK: Record<Look, Tone> = {
   bare: "text",
   warning: WARNING,
 };
+
+/** On a phone, a longer label that shares its capsule is set smaller. */
+const LABEL_ROOM = 80;
 
 export interface ButtonProps extends TouchableProps {
   readonly label: string;
@@ -37,11 +40,16 @@ export function Button({
   ...props
 }: ButtonProps): ReactNode {
   const styles = useStyles();
-  const { narrow, short } = useViewport();
+  const { narrow, short, wide } = useViewport();
   const twoParts = Boolean(caption ?? detail);
+  const stacked = twoParts && (narrow || short);
   const quiet = (text?: string): ReactNode =>
     text ? (
-      <Text variant="caption" tone={look === "solid" ? "page" : "muted"} numberOfLines={1}>
+      <Text
+        variant={stacked ? "fine" : "caption"}
+        tone={look === "solid" ? "page" : "muted"}
+        numberOfLines={1}
+      >
         {text}
       </Text>
     ) : null;
@@ -50,7 +58,8 @@ export function Button({
       style={[
         styles.base,
         styles.capsule,
-        (narrow || short) && [styles.snug, twoParts && styles.stacked],
+        (narrow || short) && styles.snug,
+        stacked && styles.stacked,
         styles[look],
         twoParts && layout.shrink,
         style,
@@ -59,7 +68,12 @@ export function Button({
     >
       {icon && <Icon glyph={icon} size={16} tone={INK[look]} />}
       {quiet(caption)}
-      <Text variant="control" tone={INK[look]} numberOfLines={1} style={layout.shrink}>
+      <Text
+        variant={detail && !wide ? variantToFit(label, LABEL_ROOM, "control") : "control"}
+        tone={INK[look]}
+        numberOfLines={1}
+        style={layout.shrink}
+      >
         {label}
       </Text>
       {quiet(detail)}
@@ -107,7 +121,7 @@ const useStyles = themed((colors) => ({
     paddingHorizontal: SPACE.inset,
   },
   snug: { paddingHorizontal: SPACE.gap },
-  stacked: { flexDirection: "column", flexWrap: "nowrap" },
+  stacked: { flexDirection: "column", flexWrap: "nowrap", paddingHorizontal: 6 },
   outline: { borderColor: colors.control, backgroundColor: colors.card },
   solid: { backgroundColor: colors.text },
   soft: { backgroundColor: colors.fill },

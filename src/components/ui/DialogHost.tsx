@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useBackButton } from "../../hooks/useBackButton";
 import { useWords } from "../../hooks/useWords";
@@ -85,10 +85,14 @@ function TextDialog({ title, initial, inputMode, errorOf, submit }: TextQuestion
   const { t } = useWords();
   const [text, setText] = useState(initial);
   const [tried, setTried] = useState(false);
+  const submitting = useRef(false);
   const error = errorOf(text);
   async function confirm(): Promise<void> {
     setTried(true);
-    if (!error && (await submit(text)) !== false) closeDialog();
+    if (error || submitting.current) return;
+    submitting.current = true;
+    if ((await submit(text)) !== false) closeDialog();
+    submitting.current = false;
   }
   return (
     <Frame title={title} choices={[{ label: t("common.ok"), onPress: confirm }]}>
