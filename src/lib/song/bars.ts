@@ -56,12 +56,13 @@ export function insertBars(song: Song, bar: number, count = 1): Song {
 /** Later bars close the gap. A song's only bar is emptied instead. */
 export function deleteBar(song: Song, bar: number): Song {
   const size = barTicks(song.meter);
+  if (song.bars === 1) return clearChords(song, { start: 0, length: size });
   const closeGap = (position: number, at: number, gap: number): number =>
     position > at ? Math.max(at, position - gap) : position;
   const { loop } = song;
   return {
     ...retime(song, (tick) => closeGap(tick, bar * size, size)),
-    bars: Math.max(1, song.bars - 1),
+    bars: song.bars - 1,
     loop: validLoop(
       loop && { start: closeGap(loop.start, bar, 1), end: closeGap(loop.end, bar, 1) },
     ),

@@ -4,7 +4,7 @@ import { Refusal } from "../refusal";
 import { barTicks, type Ticks } from "../rhythm/meter";
 import { type PatternRef, refOf } from "../rhythm/pattern";
 import type { CardId, ChordEvent, PatternEvent, Song, Span } from "./song";
-import { endOf, inTimeOrder, within } from "./timeline";
+import { endOf, inTimeOrder, latestAt, within } from "./timeline";
 
 /** Silences a span. Chords that cross its edges are trimmed, and one that surrounds it is split. */
 export function clearChords(song: Song, span: Span): Song {
@@ -22,16 +22,24 @@ export function growTo(song: Song, tick: Ticks): Song {
   return bars > song.bars ? { ...song, bars } : song;
 }
 
+export function placeRest(song: Song, span: Span): Song {
+  return clearChords(growTo(song, endOf(span)), span);
+}
+
 function writeChord(song: Song, cardId: CardId, { start, length }: Span): Song {
-  const cleared = clearChords(growTo(song, start + length), { start, length });
+  const cleared = placeRest(song, { start, length });
   const event: ChordEvent = { id: nextId(cleared.chordLane), cardId, start, length };
   return { ...cleared, chordLane: inTimeOrder([...cleared.chordLane, event]) };
 }
 
-/** Writes a chord over whatever was there. A song's first chord brings the active pattern along. */
+/**
+ * Writes a chord over whatever was there. A song's first chord brings the active pattern along,
+ * unless a pattern is already waiting for it.
+ */
 export function placeChord(song: Song, cardId: CardId, span: Span): Song {
   const placed = writeChord(song, cardId, span);
-  return isSequenceEmpty(song) ? placePattern(placed, song.activePattern, 0) : placed;
+  const needsPattern = song.chordLane.length === 0 && !latestAt(song.patternLane, span.start);
+  return needsPattern ? placePattern(placed, song.activePattern, 0) : placed;
 }
 
 export function removeChord(song: Song, id: number): Song {

@@ -1,4 +1,5 @@
-import { barTicks, type Ticks } from "../rhythm/meter";
+import { LIMITS } from "../limits";
+import { barTicks, snapDown, type Ticks } from "../rhythm/meter";
 import type { BarRange, ChordEvent, PatternEvent, Song, Span } from "./song";
 
 type Length = Pick<Song, "bars" | "meter">;
@@ -9,6 +10,22 @@ export function endOf({ start, length }: Span): Ticks {
 
 export function songTicks({ bars, meter }: Length): Ticks {
   return bars * barTicks(meter);
+}
+
+/** How far chords can be entered: a bar past the end, while the song has room to grow. */
+export function writableTicks({ bars, meter }: Length): Ticks {
+  return songTicks({ bars: Math.min(bars + 1, LIMITS.bars.max), meter });
+}
+
+/** From the tick to the next bar line or beat, so that a step taken off the grid gets back on it. */
+export function stepFrom(start: Ticks, unit: Ticks): Span {
+  return { start, length: unit - (start % unit) };
+}
+
+/** From the bar line or beat before the tick up to it. */
+export function stepUpTo(end: Ticks, unit: Ticks): Span {
+  const start = snapDown(Math.max(0, end - 1), unit);
+  return { start, length: end - start };
 }
 
 export function wholeSong({ bars }: Pick<Song, "bars">): BarRange {
