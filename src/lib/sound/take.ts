@@ -1,8 +1,15 @@
 import { ALL_MUTED } from "../music/frets";
-import { barTicks, beatTicks, type Seconds, secondsPerTick, type Ticks } from "../rhythm/meter";
+import {
+  barTicks,
+  beatTicks,
+  type Seconds,
+  secondsPerTick,
+  snapDown,
+  type Ticks,
+} from "../rhythm/meter";
 import { type Pattern, patternAt, plainStep } from "../rhythm/pattern";
 import type { Song } from "../song/song";
-import { chordAt, latestAt, loopOf, songTicks } from "../song/timeline";
+import { chordAt, latestAt, loopOf, songTicks, visibleChords } from "../song/timeline";
 import { CLICKS } from "./samples";
 import { type Hit, MOST_FEEL, patternHit, type Score } from "./score";
 import { type Fingering, fingeringOf } from "./stroke";
@@ -20,6 +27,10 @@ export interface Take extends TakeWish {
   readonly tempoMap: TempoMap;
   /** Added to a tick, it gives the place in the song before the loop is folded back. */
   readonly offset: Ticks;
+  /** The place at which a loop next goes back: its end, or a later bar line if that was passed. */
+  readonly turn: Ticks;
+  /** Fixed for the take, so that an edit cannot move a stroke that is about to sound. */
+  readonly seed: number;
   /** Where the count-in starts; 0 when there is none. */
   readonly firstTick: Ticks;
 }
@@ -34,31 +45,38 @@ export function startTake(
   const bar = barTicks(song.meter);
   const loop = loopOf(song);
   const firstTick = -countInBars * bar;
+  const offset = (looping && fromBar >= loop.end ? loop.start : fromBar) * bar;
   return {
     ...wish,
     tempoMap: steadyTempo(firstTick, time, secondsPerTick(song.tempo, song.meter)),
-    offset: (looping && fromBar >= loop.end ? loop.start : fromBar) * bar,
+    offset,
+    turn: loop.end * bar,
+    seed: song.seed + offset,
     firstTick,
   };
 }
 
-function placeAt({ song, looping, offset }: Take, tick: Ticks): Ticks {
+function placeAt({ song, looping, offset, turn }: Take, tick: Ticks): Ticks {
   const place = tick + offset;
-  if (!looping) return place;
+  if (!looping || place < turn) return place;
   const bar = barTicks(song.meter);
   const { start, end } = loopOf(song);
-  return place < end * bar ? place : start * bar + ((place - end * bar) % ((end - start) * bar));
+  return start * bar + ((place - turn) % ((end - start) * bar));
 }
 
-/** Goes on from the same place with an edited song, a new tempo or another loop. */
+/** Goes on from the same point of the same bar with an edited song, a new tempo or another loop. */
 export function steerTake(take: Take, wish: TakeWish, time: Seconds): Take {
-  const tick = Math.floor(tickAt(take.tempoMap, time));
+  const { song } = wish;
+  const bar = barTicks(song.meter);
+  const tick = Math.max(0, Math.floor(tickAt(take.tempoMap, time)));
+  const place = Math.floor((placeAt(take, tick) * bar) / barTicks(take.song.meter));
   const unplayed = tickAt(take.tempoMap, time + MOST_FEEL);
   return {
     ...take,
     ...wish,
-    tempoMap: withPace(take.tempoMap, unplayed, secondsPerTick(wish.song.tempo, wish.song.meter)),
-    offset: placeAt(take, tick) - tick,
+    tempoMap: withPace(take.tempoMap, unplayed, secondsPerTick(song.tempo, song.meter)),
+    offset: place - tick,
+    turn: Math.max(loopOf(song).end * bar, snapDown(place, bar) + bar),
   };
 }
 
@@ -81,6 +99,7 @@ export function takeScore(
   end = take.looping ? Infinity : songTicks(take.song) - take.offset,
 ): Score {
   const { song } = take;
+  const heard = { chordLane: visibleChords(song) };
   const silence: Fingering = { setup: song.setup, frets: ALL_MUTED };
   const fingerings = new Map(song.cards.map((card) => [card.id, fingeringOf(card, song.setup)]));
   const sections = song.patternLane.map(({ start, pattern }) => ({
@@ -94,14 +113,14 @@ export function takeScore(
 
   return {
     tempoMap: take.tempoMap,
-    seed: song.seed + take.offset,
+    seed: take.seed,
     end,
     hitAt(tick) {
       if (tick < 0 || tick >= end) return null;
       const place = placeAt(take, tick);
-      const chord = chordAt(song, place);
+      const chord = chordAt(heard, place);
       // A gap is silence: the left hand stops the strings where the chord before it ends.
-      if (!chord) return chordAt(song, placeAt(take, tick - 1)) ? plain("rest", silence) : null;
+      if (!chord) return chordAt(heard, placeAt(take, tick - 1)) ? plain("rest", silence) : null;
 
       const fingering = fingerings.get(chord.cardId) ?? silence;
       const section = latestAt(sections, place);
