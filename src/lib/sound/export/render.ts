@@ -1,14 +1,15 @@
+import { LIMITS } from "../../limits";
 import { barTicks, type Seconds } from "../../rhythm/meter";
 import type { Pattern } from "../../rhythm/pattern";
 import type { Song } from "../../song/song";
 import { loopOf, wholeSong, within } from "../../song/timeline";
 import { SAMPLE_RATE, type SampleId } from "../samples";
 import { notesBetween, type Score } from "../score";
-import { DAMP_FADE } from "../sink";
 import { createStrings } from "../strings";
 import { startTake, takeScore } from "../take";
 import { timeAt } from "../tempoMap";
 import { createMixer } from "./mixer";
+import { FADE_FRAMES } from "./tracks";
 
 export type ExportRange =
   | { readonly kind: "song" }
@@ -18,13 +19,12 @@ export interface Rendering {
   readonly score: Score;
   readonly bars: number;
   readonly frames: number;
-  /** No chord falls in the range. */
-  readonly empty: boolean;
+  /** Why it cannot be exported: no chord falls in the range, or it passes the limit. */
+  readonly obstacle: "empty" | "tooLong" | null;
 }
 
 const RING_OUT: Seconds = 2.5;
 const BLOCK_FRAMES = 8192;
-const FADE_FRAMES = Math.round(DAMP_FADE * SAMPLE_RATE);
 
 /** The same take as playback, without clicks. A loop is exact to the frame, and a song rings out. */
 export function planRendering(
@@ -38,11 +38,14 @@ export function planRendering(
   const bars = (end - start) * (looping ? range.repeats : 1);
   const take = startTake({ song, patterns, looping, metronome: false }, start, 0, 0);
   const seconds = timeAt(take.tempoMap, bars * bar) + (looping ? 0 : RING_OUT);
+  const frames = Math.round(seconds * SAMPLE_RATE);
+  const empty = within(song.chordLane, start * bar, end * bar).length === 0;
+  const tooLong = frames > LIMITS.exportMinutes * 60 * SAMPLE_RATE;
   return {
     score: takeScore(take, bars * bar),
     bars,
-    frames: Math.round(seconds * SAMPLE_RATE),
-    empty: within(song.chordLane, start * bar, end * bar).length === 0,
+    frames,
+    obstacle: (empty && "empty") || (tooLong && "tooLong") || null,
   };
 }
 

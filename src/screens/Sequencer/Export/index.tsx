@@ -41,20 +41,18 @@ export function ExportSheet({ onClose }: SheetProps): ReactNode {
   const [format, setFormat] = useState<ExportFormat>("wav");
   const [kind, setKind] = useState<(typeof RANGES)[number]>("song");
   const [repeats, setRepeats] = useState(1);
-  const { status, start, cancel } = useExport();
 
   const rendering = useMemo(
     () => planRendering(song, patterns, { kind, repeats }),
     [song, patterns, kind, repeats],
   );
-  const seconds = rendering.frames / SAMPLE_RATE;
-  const obstacle =
-    (rendering.empty && "empty") || (seconds > LIMITS.exportMinutes * 60 && "tooLong");
+  const { status, start, cancel } = useExport(song, rendering, format);
+  const { obstacle } = rendering;
   const problem = obstacle || ((status === "noSpace" || status === "failed") && status);
   const busy = typeof status === "number";
   const facts = [
     t("editor.bars", { count: rendering.bars, length: rendering.bars }),
-    clockTime(seconds),
+    clockTime(rendering.frames / SAMPLE_RATE),
     t("export.size", { megabytes: Math.max(0.1, exportBytes(rendering.frames, format) / 1e6) }),
   ];
 
@@ -122,9 +120,9 @@ export function ExportSheet({ onClose }: SheetProps): ReactNode {
           icon={Share}
           label={t("export.start")}
           look="solid"
-          disabled={obstacle !== false}
+          disabled={obstacle !== null}
           testID="export-start"
-          onPress={() => start(song, rendering, format)}
+          onPress={start}
         />
       )}
       <Text variant="caption" tone="muted" centered>

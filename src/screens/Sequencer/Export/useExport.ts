@@ -8,37 +8,45 @@ import { exportAudio, type ExportOutcome } from "../../../services/exportAudio";
 interface Export {
   /** The share done while it runs, how it ended afterwards, and null before. */
   readonly status: number | ExportOutcome | null;
-  start(song: Song, rendering: Rendering, format: ExportFormat): Promise<void>;
+  start(): Promise<void>;
   cancel(): void;
 }
 
+interface Report extends Pick<Export, "status"> {
+  readonly rendering: Rendering;
+  readonly format: ExportFormat;
+}
+
+/** A cancelled export outlives its sheet while it cleans up, and would take the next one's files. */
+let lastExport: Promise<ExportOutcome> | undefined;
+
 /** One export at a time. Closing the sheet cancels it. */
-export function useExport(): Export {
+export function useExport(song: Song, rendering: Rendering, format: ExportFormat): Export {
   const { services, output, player } = useStores();
-  const [status, setStatus] = useState<Export["status"]>(null);
+  const [report, setReport] = useState<Report>({ rendering, format, status: null });
   const running = useRef<AbortController>(null);
   useEffect(() => () => running.current?.abort(), []);
+  const setStatus = (status: Export["status"]): void => setReport({ rendering, format, status });
+  const sameChoices = report.rendering === rendering && report.format === format;
 
   return {
-    status,
+    status: sameChoices || typeof report.status === "number" ? report.status : null,
     cancel: () => running.current?.abort(),
-    async start(song, rendering, format) {
+    async start() {
       running.current = new AbortController();
       const { signal } = running.current;
       player.stop();
       setStatus(0);
-      await output.load(song.setup.instrument);
-      const blocks = renderBlocks(rendering, services.scheduler.samplesOf);
-      setStatus(
-        await exportAudio(services, {
-          songName: song.name,
-          format,
-          frames: rendering.frames,
-          blocks,
-          signal,
-          onProgress: setStatus,
-        }),
-      );
+      await Promise.all([output.load(song.setup.instrument), lastExport]);
+      lastExport = exportAudio(services, {
+        songName: song.name,
+        format,
+        frames: rendering.frames,
+        blocks: renderBlocks(rendering, services.scheduler.samplesOf),
+        signal,
+        onProgress: setStatus,
+      });
+      setStatus(await lastExport);
     },
   };
 }
