@@ -3,7 +3,8 @@ import { shallow } from "zustand/vanilla/shallow";
 import { type History, record, redo, startHistory, undo } from "../lib/history";
 import { barTicks, type Ticks } from "../lib/rhythm/meter";
 import { type Library, openSong } from "../lib/song/library";
-import type { Song } from "../lib/song/song";
+import { reshapeChord } from "../lib/song/sequence";
+import type { ChordEvent, Song } from "../lib/song/song";
 import { endOf, songTicks, visibleChords } from "../lib/song/timeline";
 import type { LibraryStore } from "./libraryStore";
 
@@ -30,6 +31,8 @@ export interface ArrangerState {
   /** Where step entry writes. */
   readonly cursor: Ticks;
   readonly selection: Selection | null;
+  /** A place for the timeline to bring into view. Each request is a new object. */
+  readonly sought: { readonly tick: Ticks };
   readonly history: History<Snapshot>;
 }
 
@@ -37,8 +40,11 @@ export interface ArrangerState {
 export interface ArrangerStore extends StoreApi<ArrangerState> {
   /** Edits the open song as one step of undo, and moves the cursor if that worked. */
   arrange(change: (song: Song) => Song, cursor?: Ticks): void;
+  /** Saves a moved or resized chord, and selects it if that worked. */
+  reshape(event: ChordEvent): void;
   /** Selects it and moves the cursor there. Selecting it again lets it go. */
   select(selection: Selection): void;
+  rewind(): void;
   undo(): void;
   redo(): void;
 }
@@ -55,6 +61,13 @@ function lostSomething(before: Library, now: Library): boolean {
   );
 }
 
+/** A chord is let go once the cursor moves on. A bar stays selected, as the place to play from. */
+function staysSelected({ lane, tick }: Selection, { arrangement, cursor }: Snapshot): boolean {
+  return lane === "chord"
+    ? tick === cursor && visibleChords(arrangement).some(({ start }) => start === tick)
+    : tick < songTicks(arrangement);
+}
+
 export function createArrangerStore(library: LibraryStore): ArrangerStore {
   const afresh = (song: Song): Pick<ArrangerState, "cursor" | "selection" | "history"> => {
     const last = visibleChords(song).at(-1);
@@ -68,6 +81,7 @@ export function createArrangerStore(library: LibraryStore): ArrangerStore {
   const store = createStore<ArrangerState>(() => ({
     mode: "step",
     unit: "bar",
+    sought: { tick: 0 },
     ...afresh(openSong(library.getState())),
   }));
 
@@ -80,39 +94,59 @@ export function createArrangerStore(library: LibraryStore): ArrangerStore {
     }
   });
 
-  function travel(step: (history: History<Snapshot>, song: Song) => History<Snapshot>): void {
+  function travel(
+    step: (history: History<Snapshot>, song: Song) => History<Snapshot>,
+    selection = store.getState().selection,
+  ): void {
     void library.editSong((song) => {
-      const { history: current, cursor, selection } = store.getState();
-      const history = step({ ...current, present: { ...current.present, cursor } }, song);
-      const { arrangement } = history.present;
-      const stillThere =
-        selection && arrangement.meter === song.meter && selection.tick < songTicks(arrangement);
+      const before = store.getState();
+      const present = { ...before.history.present, cursor: before.cursor };
+      const history = step({ ...before.history, present }, song);
+      const { arrangement, cursor } = history.present;
+      const kept =
+        selection && arrangement.meter === song.meter && staysSelected(selection, history.present);
+      const stepped = before.mode === "step" && cursor !== before.cursor;
+      const written = cursor > before.cursor ? cursor - 1 : cursor;
       store.setState({
         history,
-        cursor: history.present.cursor,
-        selection: stillThere ? selection : null,
+        cursor,
+        selection: kept ? selection : null,
+        sought: stepped ? { tick: written } : before.sought,
       });
       return { ...song, ...arrangement };
     });
   }
 
+  function arrange(
+    change: (song: Song) => Song,
+    cursor = store.getState().cursor,
+    selection?: Selection,
+  ): void {
+    travel((history, song) => {
+      const changed = change(song);
+      const sameBar = Math.floor(cursor / barTicks(song.meter)) * barTicks(changed.meter);
+      const place = changed.meter === song.meter ? cursor : sameBar;
+      return record(history, {
+        arrangement: arrangementOf(changed),
+        cursor: Math.min(place, songTicks(changed)),
+      });
+    }, selection);
+  }
+
   return {
     ...store,
-    arrange: (change, cursor = store.getState().cursor) =>
-      travel((history, song) => {
-        const changed = change(song);
-        const sameBar = Math.floor(cursor / barTicks(song.meter)) * barTicks(changed.meter);
-        const place = changed.meter === song.meter ? cursor : sameBar;
-        return record(history, {
-          arrangement: arrangementOf(changed),
-          cursor: Math.min(place, songTicks(changed)),
-        });
+    arrange,
+    reshape: (event) =>
+      arrange((song) => reshapeChord(song, event), event.start, {
+        lane: "chord",
+        tick: event.start,
       }),
     select: (wanted) =>
       store.setState(({ selection, cursor }) => ({
         selection: shallow(selection, wanted) ? null : wanted,
         cursor: wanted.lane === "pattern" ? cursor : wanted.tick,
       })),
+    rewind: () => store.setState({ cursor: 0, selection: null, sought: { tick: 0 } }),
     undo: () => travel(undo),
     redo: () => travel(redo),
   };

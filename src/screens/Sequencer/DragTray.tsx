@@ -11,6 +11,7 @@ import { barTicks, snapDown } from "../../lib/rhythm/meter";
 import { fitsMeter, type Pattern, samePattern } from "../../lib/rhythm/pattern";
 import { placePattern } from "../../lib/song/sequence";
 import { hasSlot } from "../../lib/song/songPatterns";
+import { songTicks } from "../../lib/song/timeline";
 import { layout } from "../../themes/layout";
 import { themed } from "../../themes/theme";
 import { RADIUS, SPACE, TOUCH } from "../../themes/tokens";
@@ -42,6 +43,7 @@ function Shelf({
         contentContainerStyle={styles.close}
         renderItem={({ item: { label, plan, onTap } }) => (
           <Draggable
+            setsOut="vertically"
             carry={label}
             plan={plan}
             onTap={onTap}
@@ -64,7 +66,7 @@ export function DragTray(): ReactNode {
   const { t, patternName } = useWords();
   const { arranger } = useStores();
   const { short } = useViewport();
-  const song = useSong("meter", "activePattern", "focusSlots");
+  const song = useSong("meter", "bars", "activePattern", "focusSlots");
   const { unit, write, audition } = useChordEntry();
   const bar = barTicks(song.meter);
 
@@ -92,6 +94,7 @@ export function DragTray(): ReactNode {
       label: patternName(pattern),
       onTap: () => tell({ text: t("sequencer.empty.drag") }),
       plan({ tick }) {
+        if (tick >= songTicks(song)) return null;
         const start = snapDown(tick, bar);
         return {
           lane: "pattern",
@@ -105,6 +108,7 @@ export function DragTray(): ReactNode {
   return (
     <View style={short ? layout.row : styles.close}>
       <Shelf pieces={chords} testID="entry-chord" />
+      {short && <View style={styles.divider} />}
       <Shelf pieces={patterns} testID="entry-pattern" />
     </View>
   );
@@ -112,6 +116,7 @@ export function DragTray(): ReactNode {
 
 const useStyles = themed((colors) => ({
   close: { gap: SPACE.tight },
+  divider: { width: 1, height: TOUCH, backgroundColor: colors.control },
   piece: {
     minWidth: TOUCH,
     maxWidth: 220,

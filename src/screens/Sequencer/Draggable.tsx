@@ -9,17 +9,24 @@ export type DropPlan = (to: Spot, from: Spot) => Drop | null;
 interface Props extends ViewProps {
   readonly plan: DropPlan;
   readonly onTap: () => void;
-  /** Given for what is lifted out of the tray, which scrolls sideways. Lanes scroll up and down. */
+  /** The way that a drag has to set out. A finger that goes the other way scrolls instead. */
+  readonly setsOut: keyof typeof WAYS;
+  /** The label to float above the finger. */
   readonly carry?: string;
 }
 
 const SLOP = 6;
 
-export function Draggable({ plan, onTap, carry, ...props }: Props): ReactNode {
-  const pan = Gesture.Pan().runOnJS(true);
-  const drag = (
-    carry === undefined ? pan.activeOffsetX([-SLOP, SLOP]) : pan.activeOffsetY([-SLOP, SLOP])
-  )
+const WAYS = {
+  sideways: { touchAction: "pan-y", pan: () => Gesture.Pan().activeOffsetX([-SLOP, SLOP]) },
+  vertically: { touchAction: "pan-x", pan: () => Gesture.Pan().activeOffsetY([-SLOP, SLOP]) },
+  anyWay: { touchAction: "none", pan: () => Gesture.Pan().minDistance(SLOP) },
+} as const;
+
+export function Draggable({ plan, onTap, setsOut, carry, style, ...props }: Props): ReactNode {
+  const { pan, touchAction } = WAYS[setsOut];
+  const drag = pan()
+    .runOnJS(true)
     .onBegin(() => useDrag.getState().surface?.measure())
     .onUpdate(({ absoluteX: x, absoluteY: y, translationX, translationY }) => {
       const { surface } = useDrag.getState();
@@ -42,16 +49,15 @@ export function Draggable({ plan, onTap, carry, ...props }: Props): ReactNode {
     .onStart(() => onTap());
 
   return (
-    <GestureDetector
-      gesture={Gesture.Race(drag, tap)}
-      touchAction={carry === undefined ? "pan-y" : "pan-x"}
-    >
+    <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction={touchAction}>
       <View
         accessible
         role="button"
         collapsable={false}
         accessibilityActions={[{ name: "activate" }]}
         onAccessibilityAction={onTap}
+        // In a browser the detector applies its `touchAction` once, and misses a change.
+        style={[style, { touchAction }]}
         {...props}
       />
     </GestureDetector>

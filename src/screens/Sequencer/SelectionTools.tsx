@@ -19,11 +19,10 @@ import { useWords } from "../../hooks/useWords";
 import { barTicks, beatTicks, type Ticks } from "../../lib/rhythm/meter";
 import { deleteBar, duplicateBars, insertBars, moveLoopEdge } from "../../lib/song/bars";
 import { removeChord } from "../../lib/song/sequence";
-import { loopOf } from "../../lib/song/timeline";
+import { loopOf, visibleChords } from "../../lib/song/timeline";
 import { layout } from "../../themes/layout";
 import { themed } from "../../themes/theme";
 import { RADIUS, SPACE } from "../../themes/tokens";
-import { useReshapeChord } from "./useArranger";
 
 function Toolbar({
   title,
@@ -45,14 +44,13 @@ function Toolbar({
 /** Everything that dragging a chord does, as buttons. */
 export function ChordTools({ tick }: { readonly tick: Ticks }): ReactNode {
   const { t } = useWords();
-  const { arranger } = useStores();
-  const { chordLane, meter } = useSong("chordLane", "meter");
-  const reshape = useReshapeChord();
-  const event = chordLane.find(({ start }) => start === tick);
+  const { arrange, reshape } = useStores().arranger;
+  const form = useSong("chordLane", "meter", "bars");
+  const event = visibleChords(form).find(({ start }) => start === tick);
   const look = useCardLooks().find(({ card }) => card.id === event?.cardId);
   if (!event || !look) return null;
 
-  const beat = beatTicks(meter);
+  const beat = beatTicks(form.meter);
   const { start, length } = event;
   return (
     <Toolbar title={look.title}>
@@ -91,7 +89,7 @@ export function ChordTools({ tick }: { readonly tick: Ticks }): ReactNode {
         label={t("common.delete")}
         look="soft"
         testID="chord-delete"
-        onPress={() => arranger.arrange((song) => removeChord(song, event.id))}
+        onPress={() => arrange((song) => removeChord(song, event.id))}
       />
     </Toolbar>
   );

@@ -7,7 +7,8 @@ import { useCardLooks } from "../../hooks/useCardLooks";
 import { useStores } from "../../hooks/useStores";
 import { useViewport } from "../../hooks/useViewport";
 import { useWords } from "../../hooks/useWords";
-import { clearChords, growTo } from "../../lib/song/sequence";
+import { clearChords, placeRest } from "../../lib/song/sequence";
+import { endOf, stepFrom, stepUpTo } from "../../lib/song/timeline";
 import { layout } from "../../themes/layout";
 import { SPACE } from "../../themes/tokens";
 import { useArranger, useChordEntry } from "./useArranger";
@@ -25,16 +26,12 @@ export function StepTray(): ReactNode {
   const rows = [looks.slice(0, half), looks.slice(half)].filter((row) => row.length > 0);
 
   function rest(): void {
-    const start = arranger.getState().cursor;
-    arranger.arrange(
-      (song) => clearChords(growTo(song, start + unit), { start, length: unit }),
-      start + unit,
-    );
+    const step = stepFrom(arranger.getState().cursor, unit);
+    arranger.arrange((song) => placeRest(song, step), endOf(step));
   }
   function back(): void {
-    const { cursor } = arranger.getState();
-    const start = Math.max(0, cursor - unit);
-    arranger.arrange((song) => clearChords(song, { start, length: cursor - start }), start);
+    const step = stepUpTo(arranger.getState().cursor, unit);
+    arranger.arrange((song) => clearChords(song, step), step.start);
   }
 
   return (

@@ -39,8 +39,7 @@ export function TransportBar(): ReactNode {
   }
 
   function rewind(): void {
-    arranger.setState({ selection: null });
-    arranger.setState({ cursor: 0 });
+    arranger.rewind();
     if (playing) play();
   }
 

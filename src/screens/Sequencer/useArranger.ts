@@ -2,8 +2,9 @@ import { useStore } from "zustand";
 import { useSong, useStores } from "../../hooks/useStores";
 import { barTicks, beatTicks, type Ticks } from "../../lib/rhythm/meter";
 import { openSong } from "../../lib/song/library";
-import { placeChord, reshapeChord } from "../../lib/song/sequence";
-import type { Card, ChordEvent } from "../../lib/song/song";
+import { placeChord } from "../../lib/song/sequence";
+import type { Card } from "../../lib/song/song";
+import { endOf, stepFrom } from "../../lib/song/timeline";
 import { fingeringOf } from "../../lib/sound/stroke";
 import type { ArrangerState } from "../../stores/arrangerStore";
 
@@ -33,16 +34,8 @@ export function useChordEntry(): ChordEntry {
     audition,
     write(card, start) {
       audition(card);
-      arranger.arrange((song) => placeChord(song, card.id, { start, length: unit }), start + unit);
+      const step = stepFrom(start, unit);
+      arranger.arrange((song) => placeChord(song, card.id, step), endOf(step));
     },
-  };
-}
-
-/** Saves a moved or resized chord, and keeps it selected. */
-export function useReshapeChord(): (event: ChordEvent) => void {
-  const { arranger } = useStores();
-  return (event) => {
-    arranger.arrange((song) => reshapeChord(song, event));
-    arranger.setState({ selection: { lane: "chord", tick: event.start } });
   };
 }

@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
+import { shallow } from "zustand/shallow";
 import { Text, variantToFit } from "../../../components/ui/Text";
 import type { CardLook } from "../../../hooks/useCardLooks";
 import { useStores } from "../../../hooks/useStores";
@@ -10,7 +11,7 @@ import { endOf } from "../../../lib/song/timeline";
 import { themed, useColors } from "../../../themes/theme";
 import { RADIUS, tint, TOUCH } from "../../../themes/tokens";
 import { Draggable, type DropPlan } from "../Draggable";
-import { useArranger, useReshapeChord } from "../useArranger";
+import { useArranger } from "../useArranger";
 import { blockStyle } from "./Block";
 import { frameOf, type Stretch } from "./geometry";
 
@@ -20,13 +21,15 @@ interface Props {
   readonly looks: readonly CardLook[];
 }
 
-/** Drag it to move it, in the roll also to another row. Once selected, its end can be dragged. */
+/**
+ * Drag it to move it, in the roll also to another row. Once selected it no longer gives way to
+ * scrolling, and its end can be dragged.
+ */
 export const ChordBlock = memo(function ChordBlock({ stretch, event, looks }: Props): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const { t } = useWords();
   const { arranger } = useStores();
-  const reshape = useReshapeChord();
   const selected = useArranger(
     ({ selection }) => selection?.lane === "chord" && selection.tick === event.start,
   );
@@ -38,7 +41,12 @@ export const ChordBlock = memo(function ChordBlock({ stretch, event, looks }: Pr
   const row = rows > 0 ? place : null;
   const color = colors[look.tone];
   const { left, width } = frameOf(stretch, event);
+  // A short chord keeps its middle free to be moved by.
+  const handleInside = Math.min(TOUCH / 2, width / 3);
   const select = (): void => arranger.select({ lane: "chord", tick: event.start });
+  const reshape = (changed: ChordEvent): void => {
+    if (!shallow(changed, event)) arranger.reshape(changed);
+  };
 
   const move: DropPlan = (to, from) => {
     const start = Math.max(0, event.start + snapNearest(to.tick - from.tick, beat));
@@ -53,6 +61,7 @@ export const ChordBlock = memo(function ChordBlock({ stretch, event, looks }: Pr
   return (
     <>
       <Draggable
+        setsOut={selected ? "anyWay" : "sideways"}
         plan={move}
         onTap={select}
         role="checkbox"
@@ -75,6 +84,7 @@ export const ChordBlock = memo(function ChordBlock({ stretch, event, looks }: Pr
       </Draggable>
       {selected && endOf(event) <= stretch.to && (
         <Draggable
+          setsOut="anyWay"
           plan={resize}
           onTap={select}
           aria-label={t("sequencer.resize")}
@@ -82,7 +92,7 @@ export const ChordBlock = memo(function ChordBlock({ stretch, event, looks }: Pr
           style={[
             blockStyle(stretch, event, row),
             styles.handle,
-            { left: left + width - TOUCH / 2 },
+            { left: left + width - handleInside, paddingRight: TOUCH - 2 * handleInside },
           ]}
         >
           <View style={styles.grip} />

@@ -4,9 +4,11 @@ import { View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 import { Icon } from "../../../components/ui/Icon";
 import { Text } from "../../../components/ui/Text";
+import { Touchable } from "../../../components/ui/Touchable";
 import { useLibrary, useSong, useStores } from "../../../hooks/useStores";
 import { useWords } from "../../../hooks/useWords";
-import { snapNearest } from "../../../lib/rhythm/meter";
+import { clamp } from "../../../lib/limits";
+import { snapNearest, type Ticks } from "../../../lib/rhythm/meter";
 import { fitsMeter, patternAt } from "../../../lib/rhythm/pattern";
 import { openSong } from "../../../lib/song/library";
 import { movePatternEvent } from "../../../lib/song/sequence";
@@ -64,12 +66,47 @@ function PatternBlock({
   );
 }
 
-/** Pressing a bar chooses the pattern from there on, and dragging moves the switch that covers it. */
+/**
+ * Pressing a bar chooses the pattern from there on. Dragging moves the switch that covers it, but
+ * only from the stave where that begins, so that a swipe never moves one that is out of sight.
+ */
+function PatternBar({
+  stretch,
+  tick,
+  event,
+}: {
+  readonly stretch: Stretch;
+  readonly tick: Ticks;
+  readonly event: PatternEvent | undefined;
+}): ReactNode {
+  const { t } = useWords();
+  const { arranger, library } = useStores();
+  const { bar, tickWidth } = stretch.geometry;
+  const choose = (): void => arranger.select({ lane: "pattern", tick });
+  const props = {
+    "aria-label": t("sequencer.patternFrom", { bar: tick / bar + 1 }),
+    testID: `pattern-bar-${tick / bar + 1}`,
+    style: { width: bar * tickWidth },
+  };
+  if (!event || event.start < stretch.from) return <Touchable onPress={choose} {...props} />;
+
+  const move: DropPlan = (to, from) => {
+    const bars = { min: 0, max: songTicks(openSong(library.getState())) - bar };
+    const start = clamp(event.start + snapNearest(to.tick - from.tick, bar), bars);
+    if (start === event.start) return null;
+    return {
+      lane: "pattern",
+      start,
+      length: bar,
+      apply: () => arranger.arrange((song) => movePatternEvent(song, event, start)),
+    };
+  };
+  return <Draggable setsOut="sideways" plan={move} onTap={choose} {...props} />;
+}
+
 export function PatternLane({ stretch }: { readonly stretch: Stretch }): ReactNode {
   const styles = useStyles();
   const { t } = useWords();
-  const { arranger } = useStores();
-  const { bar, tickWidth } = stretch.geometry;
   const { lane, end } = useLibrary(
     useShallow((library) => {
       const song = openSong(library);
@@ -78,19 +115,6 @@ export function PatternLane({ stretch }: { readonly stretch: Stretch }): ReactNo
   );
   const spans = patternSpans(lane, end).filter((span) => overlaps(stretch, span));
   const bare = { start: 0, length: Math.min(lane[0]?.start ?? end, end) };
-
-  const move =
-    (event: PatternEvent | undefined): DropPlan =>
-    (to, from) => {
-      if (!event) return null;
-      const start = Math.max(0, event.start + snapNearest(to.tick - from.tick, bar));
-      return {
-        lane: "pattern",
-        start,
-        length: bar,
-        apply: () => arranger.arrange((song) => movePatternEvent(song, event, start)),
-      };
-    };
 
   return (
     <View style={styles.lane}>
@@ -104,15 +128,8 @@ export function PatternLane({ stretch }: { readonly stretch: Stretch }): ReactNo
       {spans.map((span) => (
         <PatternBlock key={span.id} stretch={stretch} span={span} />
       ))}
-      {startsIn(stretch, bar).map((tick) => (
-        <Draggable
-          key={tick}
-          plan={move(latestAt(lane, tick))}
-          onTap={() => arranger.select({ lane: "pattern", tick })}
-          aria-label={t("sequencer.patternFrom", { bar: tick / bar + 1 })}
-          testID={`pattern-bar-${tick / bar + 1}`}
-          style={{ width: bar * tickWidth }}
-        />
+      {startsIn(stretch, stretch.geometry.bar).map((tick) => (
+        <PatternBar key={tick} stretch={stretch} tick={tick} event={latestAt(lane, tick)} />
       ))}
       <DropMark stretch={stretch} lane="pattern" />
     </View>

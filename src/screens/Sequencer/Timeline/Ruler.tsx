@@ -35,17 +35,20 @@ function LoopHandle({
   const { arranger, library } = useStores();
   const { bar, tickWidth } = stretch.geometry;
   const plan: DropPlan = (to) => {
-    const line = Math.round(to.tick / bar);
-    const { start, end } = loopOf(moveLoopEdge(openSong(library.getState()), edge, line));
+    const song = openSong(library.getState());
+    const line = Math.min(Math.round(to.tick / bar), song.bars);
+    if (line * bar === tick) return null;
+    const { start, end } = loopOf(moveLoopEdge(song, edge, line));
     return {
       lane: "bar",
       start: start * bar,
       length: (end - start) * bar,
-      apply: () => arranger.arrange((song) => moveLoopEdge(song, edge, line)),
+      apply: () => arranger.arrange((current) => moveLoopEdge(current, edge, line)),
     };
   };
   return (
     <Draggable
+      setsOut="anyWay"
       plan={plan}
       onTap={() => arranger.select({ lane: "bar", tick: edge === "start" ? tick : tick - bar })}
       aria-label={t(`sequencer.loopEdge.${edge}`)}

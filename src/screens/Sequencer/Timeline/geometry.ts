@@ -48,7 +48,8 @@ export function chartGeometry(meter: Meter, width: number): Geometry {
 }
 
 export function rollGeometry(meter: Meter, rows: number): Geometry {
-  const staveTicks = 2 * barTicks(meter);
+  // The view follows the playhead a stave at a time, so a stave has to fit the narrowest phone.
+  const staveTicks = (beatsPerBar(meter) > 2 ? 1 : 2) * barTicks(meter);
   const tickWidth = (TOUCH + SEAM) / beatTicks(meter);
   return {
     rows,
@@ -60,21 +61,24 @@ export function rollGeometry(meter: Meter, rows: number): Geometry {
   };
 }
 
-/** The spot at a point of the scrolled content. */
+/** The spot at a point of the scrolled content, before `end`. Below a chart's last stave is none. */
 export function spotAt(
   { rows, staveTicks, tickWidth, staveSize }: Geometry,
+  end: Ticks,
   x: number,
   y: number,
-): Spot {
+): Spot | null {
+  const ticks = { min: 0, max: end - 1 };
   if (rows > 0) {
     const row = Math.floor((y - HEIGHT.ruler - HEIGHT.patterns) / HEIGHT.rollRow);
     return {
-      tick: Math.max(0, (x - NAMES_WIDTH) / tickWidth),
+      tick: clamp((x - NAMES_WIDTH) / tickWidth, ticks),
       row: clamp(row, { min: 0, max: rows - 1 }),
     };
   }
+  const from = Math.floor(y / staveSize) * staveTicks;
   const along = clamp((x - SPACE.gutter) / tickWidth, { min: 0, max: staveTicks - 1 });
-  return { tick: Math.floor(y / staveSize) * staveTicks + along, row: null };
+  return from < end ? { tick: clamp(from + along, ticks), row: null } : null;
 }
 
 /** The stretch of the song that one stave shows. */

@@ -1,11 +1,12 @@
-import { type ReactNode, useMemo } from "react";
+import { type ReactNode, type RefObject, useMemo, useRef } from "react";
 import { FlatList, ScrollView, StyleSheet, View } from "react-native";
+import { Measured } from "../../../components/ui/Measured";
 import { Text, variantToFit } from "../../../components/ui/Text";
 import { useCardLooks } from "../../../hooks/useCardLooks";
 import type { Size } from "../../../hooks/useSize";
 import { useSong } from "../../../hooks/useStores";
 import { indices } from "../../../lib/list";
-import { songTicks } from "../../../lib/song/timeline";
+import { songTicks, writableTicks } from "../../../lib/song/timeline";
 import { layout } from "../../../themes/layout";
 import { SPACE } from "../../../themes/tokens";
 import { chartGeometry, HEIGHT, NAMES_WIDTH, rollGeometry } from "./geometry";
@@ -15,10 +16,11 @@ import { useScrolling } from "./useScrolling";
 interface Props {
   readonly room: Size;
   readonly asRoll: boolean;
+  readonly firstBarRef: RefObject<number>;
 }
 
 /** Only the staves near the screen exist, so 256 bars cost what 16 do. */
-export function Timeline({ room, asRoll }: Props): ReactNode {
+function Staves({ room, asRoll, firstBarRef }: Props): ReactNode {
   const song = useSong("bars", "meter");
   const looks = useCardLooks();
   const { meter } = song;
@@ -27,9 +29,9 @@ export function Timeline({ room, asRoll }: Props): ReactNode {
     () => (asRoll ? rollGeometry(meter, rows) : chartGeometry(meter, room.width)),
     [asRoll, meter, rows, room.width],
   );
-  const { frame, list, playhead, onScroll } = useScrolling(geometry, room);
+  const { frame, list, playhead, onScroll } = useScrolling(geometry, room, firstBarRef);
   const { staveTicks, staveSize } = geometry;
-  const end = songTicks(song);
+  const end = writableTicks(song);
 
   const staves = (
     <FlatList
@@ -44,6 +46,7 @@ export function Timeline({ room, asRoll }: Props): ReactNode {
           geometry={geometry}
           from={from}
           to={Math.min(end, from + staveTicks)}
+          end={Math.min(songTicks(song), from + staveTicks)}
           looks={looks}
           playhead={playhead}
         />
@@ -86,6 +89,17 @@ export function Timeline({ room, asRoll }: Props): ReactNode {
         staves
       )}
     </View>
+  );
+}
+
+export function Timeline({ asRoll }: Pick<Props, "asRoll">): ReactNode {
+  const firstBarRef = useRef(0);
+  return (
+    <Measured>
+      {(room) => (
+        <Staves key={String(asRoll)} room={room} asRoll={asRoll} firstBarRef={firstBarRef} />
+      )}
+    </Measured>
   );
 }
 

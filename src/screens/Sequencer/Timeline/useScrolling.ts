@@ -6,6 +6,8 @@ import type { Size } from "../../../hooks/useSize";
 import { usePlayer, useStores } from "../../../hooks/useStores";
 import { clamp } from "../../../lib/limits";
 import type { Ticks } from "../../../lib/rhythm/meter";
+import { openSong } from "../../../lib/song/library";
+import { writableTicks } from "../../../lib/song/timeline";
 import { useDrag } from "../dragAndDrop";
 import { type Geometry, NAMES_WIDTH, spotAt } from "./geometry";
 
@@ -16,9 +18,19 @@ interface Scrolling {
   readonly onScroll: Readonly<Record<"x" | "y", ScrollViewProps["onScroll"]>>;
 }
 
-/** Keeps the playhead and the cursor in view, and tells drags where the timeline has scrolled to. */
-export function useScrolling(geometry: Geometry, room: Size): Scrolling {
-  const { player, arranger } = useStores();
+/**
+ * Keeps the playhead and the cursor in view, and tells drags where the timeline has scrolled to.
+ * It notes the first bar in view, and returns to it when the bars are laid out anew.
+ */
+export function useScrolling(
+  geometry: Geometry,
+  room: Size,
+  firstBarRef: RefObject<number>,
+): Scrolling {
+  const { player, arranger, library } = useStores();
+  const { rows, bar, staveTicks, staveSize } = geometry;
+  const axis = rows > 0 ? "x" : "y";
+  const staveBars = staveTicks / bar;
   const frame = useRef<View>(null);
   const list = useRef<FlatList<Ticks>>(null);
   const scrolled = useRef({ x: 0, y: 0 });
@@ -26,9 +38,8 @@ export function useScrolling(geometry: Geometry, room: Size): Scrolling {
   const playhead = useSharedValue(-1);
 
   function reveal(tick: Ticks): void {
-    const { rows, staveTicks, staveSize } = geometry;
-    const [now, visible] =
-      rows > 0 ? [scrolled.current.x, room.width - NAMES_WIDTH] : [scrolled.current.y, room.height];
+    const now = scrolled.current[axis];
+    const visible = axis === "x" ? room.width - NAMES_WIDTH : room.height;
     const start = Math.floor(tick / staveTicks) * staveSize;
     // A reader wants the next stave too, where there is room for it.
     const offset = clamp(now, { min: start + 2 * staveSize - visible, max: start });
@@ -40,26 +51,27 @@ export function useScrolling(geometry: Geometry, room: Size): Scrolling {
     usePlayer(({ activity }) => activity === "song"),
     () => {
       const place = player.songPosition()?.place ?? -1;
-      const stave = Math.floor(place / geometry.staveTicks);
+      const stave = Math.floor(place / staveTicks);
       playhead.set(place);
       if (place >= 0 && stave !== playingStave.current) reveal(place);
       playingStave.current = stave;
     },
   );
 
-  const revealCursor = useEffectEvent(() => reveal(arranger.getState().cursor));
+  const seek = useEffectEvent(reveal);
   useEffect(
     () =>
-      arranger.subscribe(({ cursor, mode, selection }, before) => {
-        const stepped =
-          cursor !== before.cursor &&
-          selection === before.selection &&
-          (mode === "step" || cursor === 0);
-        // A frame later, the bar that the step added is there to scroll to.
-        if (stepped) requestAnimationFrame(() => revealCursor());
+      arranger.subscribe(({ sought }, before) => {
+        // A frame later, the bar that a step added is there to scroll to.
+        if (sought !== before.sought) requestAnimationFrame(() => seek(sought.tick));
       }),
     [arranger],
   );
+
+  useEffect(() => {
+    const offset = Math.floor(firstBarRef.current / staveBars) * staveSize;
+    requestAnimationFrame(() => list.current?.scrollToOffset({ offset, animated: false }));
+  }, [firstBarRef, staveBars, staveSize]);
 
   useEffect(() => {
     let origin = { x: 0, y: 0 };
@@ -72,21 +84,28 @@ export function useScrolling(geometry: Geometry, room: Size): Scrolling {
             ? null
             : spotAt(
                 geometry,
+                writableTicks(openSong(library.getState())),
                 x - origin.x + scrolled.current.x,
                 y - origin.y + scrolled.current.y,
               ),
       },
     });
     return () => useDrag.setState({ surface: null, drop: null, carried: null });
-  }, [geometry, room]);
+  }, [geometry, room, library]);
+
+  function noteScroll(along: "x" | "y", offset: number): void {
+    scrolled.current[along] = offset;
+    if (along === axis)
+      firstBarRef.current = Math.max(0, Math.round(offset / staveSize)) * staveBars;
+  }
 
   return {
     frame,
     list,
     playhead,
     onScroll: {
-      x: ({ nativeEvent }) => (scrolled.current.x = nativeEvent.contentOffset.x),
-      y: ({ nativeEvent }) => (scrolled.current.y = nativeEvent.contentOffset.y),
+      x: ({ nativeEvent }) => noteScroll("x", nativeEvent.contentOffset.x),
+      y: ({ nativeEvent }) => noteScroll("y", nativeEvent.contentOffset.y),
     },
   };
 }
