@@ -1,4 +1,4 @@
-import { openSqlite } from "../../test/sqlite";
+import { sqliteWith } from "../../test/sqlite";
 
 /** expo-sqlite keeps a pool of files in the browser, each with its database's name in a header. */
 async function swapFile(base64) {
@@ -40,16 +40,6 @@ export async function databaseFile(page, bytes?) {
 }
 
 /** A database file holding these records, written by the app's own repository. */
-export async function databaseWith({ songs, shapes = [], patterns = [], settings = {} }) {
-  const sqlite = await openSqlite();
-  const repository = sqlite.repository();
-  const empty = await repository.load();
-  await repository.save(empty, {
-    songs,
-    shapes,
-    openSongId: songs[0].id,
-    patterns: [...empty.patterns, ...patterns],
-    settings: { ...empty.settings, ...settings },
-  });
-  return sqlite.raw.export();
+export async function databaseWith(library) {
+  return (await sqliteWith(library)).raw.export();
 }

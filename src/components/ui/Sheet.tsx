@@ -10,6 +10,7 @@ import { type ReactNode, useEffect, useRef } from "react";
 import { Keyboard, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useBackButton } from "../../hooks/useBackButton";
+import { useHolding } from "../../hooks/usePatterns";
 import { useWords } from "../../hooks/useWords";
 import { layout } from "../../themes/layout";
 import { themed } from "../../themes/theme";
@@ -60,6 +61,7 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
   const styles = useStyles();
   const { t } = useWords();
   const sheet = useRef<BottomSheet>(null);
+  const holding = useHolding();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const slideAway = (): void => sheet.current?.forceClose();
@@ -99,6 +101,7 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
                 icon={X}
                 label={t("common.close")}
                 look="soft"
+                instant={holding}
                 testID="sheet-close"
                 onPress={slideAway}
               />

@@ -6,7 +6,7 @@ import { useWords } from "../../hooks/useWords";
 import { clamp, type Range } from "../../lib/limits";
 import { readNumber } from "../../lib/text";
 import { layout } from "../../themes/layout";
-import { SPACE, TOUCH } from "../../themes/tokens";
+import { SPACE, TOUCH, TYPE } from "../../themes/tokens";
 import { IconButton } from "./Button";
 import { askText } from "./overlays";
 import { Text } from "./Text";
@@ -37,6 +37,7 @@ export function Stepper({
   testID,
 }: Props): ReactNode {
   const { t } = useWords();
+  const variant = onStage ? "title" : "row";
   const rounded = (number: number): number => Number(number.toFixed(decimals));
   const type = (): void =>
     askText({
@@ -75,9 +76,15 @@ export function Stepper({
         onPress={type}
         style={[layout.center, styles.value, onStage && styles.staged]}
       >
-        <Text variant={onStage ? "title" : "row"} style={styles.digits}>
+        <Text variant={variant} style={styles.digits}>
           {t("number.plain", { value })}
-          {unit && <Text variant="caption" tone="muted" style={styles.unit}>{` ${unit}`}</Text>}
+          {unit && (
+            <Text
+              variant="caption"
+              tone="muted"
+              style={[styles.unit, { lineHeight: TYPE[variant].lineHeight }]}
+            >{` ${unit}`}</Text>
+          )}
         </Text>
       </Touchable>
       {button("more")}

@@ -8,7 +8,7 @@ import { Controls } from "../../components/Screen";
 import { TempoButton, TempoCapsule } from "../../components/Tempo";
 import { Button } from "../../components/ui/Button";
 import { Chip } from "../../components/ui/Chip";
-import { useActivePattern } from "../../hooks/usePatterns";
+import { useActivePattern, useHolding } from "../../hooks/usePatterns";
 import { useStores } from "../../hooks/useStores";
 import { useViewport } from "../../hooks/useViewport";
 import { useWords } from "../../hooks/useWords";
@@ -20,6 +20,7 @@ export function PlayControls(): ReactNode {
   const { cardMode, library } = useStores();
   const { narrow, short } = useViewport();
   const mode = useStore(cardMode);
+  const holding = useHolding();
   const active = useActivePattern();
   const [picking, setPicking] = useState(false);
   const icons = !narrow && !short;
@@ -45,6 +46,7 @@ export function PlayControls(): ReactNode {
       <Button
         {...patternLabel(active)}
         aria-label={t("palette.choosePattern", { name: patternName(active) })}
+        instant={holding}
         testID="open-patterns"
         onPress={() => setPicking(true)}
         style={layout.shrink}
@@ -64,6 +66,7 @@ export function PlayControls(): ReactNode {
                 meter={pattern.meter}
                 tempo={pattern.tempo}
                 aria-label={t("patterns.useAt", { tempo: pattern.tempo })}
+                instant={holding}
                 testID="pattern-tempo"
                 onPress={() => {
                   void library.editSong((song) => choosePatternAndTempo(song, pattern));
