@@ -1,3 +1,5 @@
+const { transform, transformIgnorePatterns } = require("jest-expo/android/jest-preset");
+
 const shared = {
   testPathIgnorePatterns: ["/node_modules/", "<rootDir>/e2e/"],
   setupFilesAfterEnv: ["<rootDir>/test/seedProperties.ts"],
@@ -11,9 +13,16 @@ module.exports = {
       ...shared,
       displayName: "native",
       testMatch: ["**/*.test.tsx"],
-      preset: "jest-expo",
+      preset: "jest-expo/android",
       resolver: "react-native-worklets/jest/resolver",
-      setupFiles: ["react-native-gesture-handler/jestSetup"],
+      setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/test/likeHermes.ts"],
+      // Its "react-native" entry, which Metro takes and Jest does not know.
+      moduleNameMapper: { "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src" },
+      // These libraries hold ES modules or worklets, so they are compiled as Metro would.
+      transform: { "\\.mjs$": transform["\\.[jt]sx?$"] },
+      transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+        pattern.replace("|expo|", "|expo|@gorhom|lucide-react-native|"),
+      ),
     },
   ],
 };

@@ -24,7 +24,7 @@ export function AboutScreen(): ReactNode {
       <View style={layout.fill}>
         <Text variant="large">{t("about.name")}</Text>
         <Text tone="muted">{t("about.tagline")}</Text>
-        <Text variant="caption" tone="muted">
+        <Text variant="caption" tone="muted" testID="about-version">
           {t("about.version", { version })}
         </Text>
       </View>

@@ -36,6 +36,7 @@ export function usePitch(onPitch: (hz: number | null) => void): {
           release = () => {
             appState.remove();
             listening.stop();
+            report(null);
           };
         } else if (listening.status === "denied") {
           const poll = setInterval(

@@ -1,0 +1,10 @@
+// Of Intl's classes, Hermes has only Collator, DateTimeFormat and NumberFormat.
+for (const name of [
+  "DisplayNames",
+  "ListFormat",
+  "Locale",
+  "PluralRules",
+  "RelativeTimeFormat",
+  "Segmenter",
+])
+  delete Intl[name];
