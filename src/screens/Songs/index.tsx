@@ -90,7 +90,8 @@ export function SongsScreen({ navigation }: BottomTabScreenProps<Tabs, "songs">)
     >
       <List
         sections={[{ label: t("songs.count", { count: songs.length }), items: sorted }]}
-        topic={order}
+        // By date, a song that is renamed or copied goes to the top, and the view goes with it.
+        topic={order === "date" ? sorted[0]?.id : order}
         renderItem={(song) => (
           <SongRow song={song} onOpen={() => open(song)} onMenu={() => setMenuFor(song)} />
         )}

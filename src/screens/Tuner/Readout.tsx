@@ -8,7 +8,7 @@ import { pitchName } from "../../lib/music/spelling";
 import type { PitchReading } from "../../lib/sound/tuner/strings";
 import { signed } from "../../lib/text";
 import { layout } from "../../themes/layout";
-import { SPACE, SUCCESS, WARNING } from "../../themes/tokens";
+import { SPACE, SUCCESS, TYPE, WARNING } from "../../themes/tokens";
 import { Dial } from "./Dial";
 
 const IN_TUNE_CENTS = 3;
@@ -47,7 +47,7 @@ export function Readout({ heard, prompt }: Props): ReactNode {
           <>
             <Text variant="display" testID="tuner-note">
               {pitchName(heard.note).letter}
-              <Text variant="title" tone="muted">
+              <Text variant="title" tone="muted" style={styles.octave}>
                 {pitchName(heard.note).octave}
               </Text>
             </Text>
@@ -72,5 +72,7 @@ export function Readout({ heard, prompt }: Props): ReactNode {
 const styles = StyleSheet.create({
   words: { minHeight: 128 },
   spacious: { marginTop: SPACE.section },
+  // On Android, a nested text's line height is forced on the whole line.
+  octave: { lineHeight: TYPE.display.lineHeight },
   digits: { fontVariant: ["tabular-nums"] },
 });

@@ -7,7 +7,7 @@ import { StackScreen } from "../../components/Screen";
 import { Button } from "../../components/ui/Button";
 import { Chip } from "../../components/ui/Chip";
 import { EmptyState } from "../../components/ui/EmptyState";
-import { Labelled, Panel } from "../../components/ui/Row";
+import { Panel } from "../../components/ui/Row";
 import { Stepper } from "../../components/ui/Stepper";
 import { Text } from "../../components/ui/Text";
 import { useLibrary, useSong, useStores } from "../../hooks/useStores";
@@ -99,18 +99,17 @@ export function TunerScreen(): ReactNode {
           <Text variant="caption" tone="muted" centered>
             {t(locked === null ? "tuner.hint" : "tuner.lockedHint")}
           </Text>
-          <Panel>
-            <Labelled label={t("tuner.reference")}>
-              <Stepper
-                label={t("tuner.reference")}
-                unit={t("tuner.unit")}
-                decimals={1}
-                value={referenceHz}
-                range={LIMITS.referenceHz}
-                onChange={(value) => library.editSettings({ referenceHz: value })}
-                testID="reference"
-              />
-            </Labelled>
+          <Panel style={layout.row}>
+            <Text style={layout.fill}>{t("tuner.reference")}</Text>
+            <Stepper
+              label={t("tuner.reference")}
+              unit={t("tuner.unit")}
+              decimals={1}
+              value={referenceHz}
+              range={LIMITS.referenceHz}
+              onChange={(value) => library.editSettings({ referenceHz: value })}
+              testID="reference"
+            />
           </Panel>
         </View>
       </ScrollView>
@@ -119,7 +118,7 @@ export function TunerScreen(): ReactNode {
 }
 
 const useStyles = themed((colors) => ({
-  page: { flexGrow: 1 },
+  page: { flexGrow: 1, gap: SPACE.inset },
   meter: { flexGrow: 1, justifyContent: "center" },
   settings: { gap: SPACE.inset },
   strings: { flexDirection: "row", justifyContent: "space-evenly" },
