@@ -88,3 +88,13 @@ test.each([
 test("tunings read from course 5 to course 1", () => {
   expect([tuningName("charango"), tuningName("ronroco")]).toEqual(["G C E A E", "D G B E B"]);
 });
+
+test.each([
+  ["F#", "E♯dim"],
+  ["F#", "F"],
+  ["Db", "C♭"],
+  ["Db", "Bm"],
+  ["G#m", "D♯7"],
+])("the key of %s writes %s", (home, symbol) => {
+  expect(chordName(chord(symbol), key(home))).toBe(symbol);
+});

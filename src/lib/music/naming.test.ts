@@ -99,6 +99,11 @@ describe("the nearest chords", () => {
     expect([nearest, missing, noteName(extra, key("Am"))]).toEqual([chord("Am"), null, "B♭"]);
   });
 
+  test("put an everyday chord without its fifth before a complete rare one", () => {
+    const [nearest] = nearestChords(soundingSet(grip("x 10 1 0 0"), CHARANGO), key("C"));
+    expect(nearest.chord).toEqual(chord("Fmaj7"));
+  });
+
   test("are each reached by the change that they state", () => {
     fc.assert(
       fc.property(anyFrets, anyKey, (frets, home) => {

@@ -15,9 +15,16 @@ export const MOST_NAMES = 6;
 const OMISSIONS: readonly Omission[] = ["none", "fifth", "root"];
 const FAMILIARITIES: readonly Familiarity[] = ["everyday", "occasional", "rare"];
 
-function tierOf({ chord, omitted }: Naming): number {
-  const { familiarity } = CHORD_TYPES[chord.quality];
-  return OMISSIONS.indexOf(omitted) * FAMILIARITIES.length + FAMILIARITIES.indexOf(familiarity);
+function rarity({ quality }: Chord): number {
+  return FAMILIARITIES.indexOf(CHORD_TYPES[quality].familiarity);
+}
+
+/** Orders by the first measure that tells two items apart, lowest first. Each is under 100. */
+function rankBy<T>(items: readonly T[], measures: (item: T) => readonly number[]): T[] {
+  return items
+    .map((item) => ({ item, rank: measures(item).reduce((rank, measure) => rank * 100 + measure) }))
+    .sort((a, b) => a.rank - b.rank)
+    .map(({ item }) => item);
 }
 
 /** The notes that are left, or null when the chord has no such tone or too little would remain. */
@@ -55,14 +62,14 @@ function strangeness({ root }: Chord, key: Key): number {
  * nothing: every note is tried as the root, and the key only breaks ties.
  */
 export function namesFor(notes: PitchSet, key: Key): Naming[] {
-  return [...(NAMES_BY_NOTES.get(notes) ?? [])].sort(
-    (a, b) =>
-      tierOf(a) - tierOf(b) ||
-      strangeness(a.chord, key) - strangeness(b.chord, key) ||
-      QUALITIES.indexOf(a.chord.quality) - QUALITIES.indexOf(b.chord.quality) ||
-      // The inversions of a symmetrical chord, counted from the tonic so that no key is special.
-      pitchClass(a.chord.root - key.tonic) - pitchClass(b.chord.root - key.tonic),
-  );
+  return rankBy(NAMES_BY_NOTES.get(notes) ?? [], ({ chord, omitted }) => [
+    OMISSIONS.indexOf(omitted),
+    rarity(chord),
+    strangeness(chord, key),
+    QUALITIES.indexOf(chord.quality),
+    // The inversions of a symmetrical chord, counted from the tonic so that no key is special.
+    pitchClass(chord.root - key.tonic),
+  ]);
 }
 
 /** A chord that the notes would be with one of them added, taken away or moved. */
@@ -81,10 +88,10 @@ export function nearestChords(notes: PitchSet, key: Key): NearMiss[] {
       return moreMissing.length + moreExtra.length > 0 ? [] : { chord, missing, extra };
     }),
   );
-  const distance = ({ chord, missing, extra }: NearMiss): number =>
-    (missing === null || extra === null ? 0 : 100) +
-    tierOf({ chord, omitted: chordSet(chord) & ~essentialSet(chord) & ~notes ? "fifth" : "none" }) *
-      3 +
-    strangeness(chord, key);
-  return misses.sort((a, b) => distance(a) - distance(b));
+  return rankBy(misses, ({ chord, missing, extra }) => [
+    Number(missing !== null && extra !== null),
+    rarity(chord),
+    pitchesIn(chordSet(chord) & ~essentialSet(chord) & ~notes).length,
+    strangeness(chord, key),
+  ]);
 }

@@ -47,8 +47,19 @@ function spellOutsider(root: PitchClass, quality: Quality, alteration: number): 
   return cyclic(TONICS[hasIntervals(quality, "3m") ? "minor" : "major"], root);
 }
 
+/** E♯ and C♭ are kept only while the triad on them can be read: E♯dim and C♭, but F and Bm. */
+function readableRoot(chord: Chord, key: Key): string {
+  const root = spellRoot(chord, key);
+  const triad = CHORD_TYPES[chord.quality].intervals.slice(0, 3);
+  return triad.some((interval) => isDoubled(transpose(root, interval))) ? simplify(root) : root;
+}
+
+function isDoubled(note: string): boolean {
+  return /##|bb/.test(note);
+}
+
 export function chordName(chord: Chord, key: Key): string {
-  return engrave(spellRoot(chord, key)) + CHORD_TYPES[chord.quality].suffix;
+  return engrave(readableRoot(chord, key)) + CHORD_TYPES[chord.quality].suffix;
 }
 
 /** A note on its own, outside any chord. */
@@ -58,10 +69,10 @@ export function noteName(pitch: Semitones, key: Key): string {
 
 /** A chord's tones from the root up. Double accidentals are written as the note a player finds. */
 export function chordNotes(chord: Chord, key: Key): SpelledNote[] {
-  const root = spellRoot(chord, key);
+  const root = readableRoot(chord, key);
   return CHORD_TYPES[chord.quality].intervals.map((interval) => {
     const note = transpose(root, interval);
-    return { pitch: chroma(note), name: engrave(note.length > 2 ? simplify(note) : note) };
+    return { pitch: chroma(note), name: engrave(isDoubled(note) ? simplify(note) : note) };
   });
 }
 
