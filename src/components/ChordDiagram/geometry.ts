@@ -3,7 +3,7 @@ import { fretOf, type Frets, HAND_SPAN, MUTED, stoppedFrets } from "../../lib/mu
 import { COURSES } from "../../lib/music/instrument";
 
 export const BOX = { width: 100, height: 62 } as const;
-export const NUT_X = 14;
+const NUT_X = 14;
 const RIGHT = 98;
 const TOP = 6;
 const BOTTOM = 56;
@@ -14,6 +14,8 @@ const LABEL_HEIGHT = 13;
 /** SVG paths, one for each way of drawing. */
 export interface DiagramPaths {
   readonly firstFret: number;
+  /** The middle of the first fret, where its number stands. */
+  readonly labelX: number;
   readonly grid: string;
   readonly nut: string;
   readonly markers: string;
@@ -52,5 +54,12 @@ export function diagramPaths(frets: Frets): DiagramPaths {
     else if (fret === 0) markers += circle(MARKER_X, y, 3.2);
     else dots += circle(NUT_X + (fret - first + 0.5) * along, y, radius);
   }
-  return { firstFret: first, grid, markers, dots, nut: `M${NUT_X} ${TOP - 0.5}V${bottom + 0.5}` };
+  return {
+    firstFret: first,
+    labelX: NUT_X + along / 2,
+    grid,
+    markers,
+    dots,
+    nut: `M${NUT_X} ${TOP - 0.5}V${bottom + 0.5}`,
+  };
 }

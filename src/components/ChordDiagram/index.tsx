@@ -5,7 +5,7 @@ import type { Frets } from "../../lib/music/frets";
 import { layout } from "../../themes/layout";
 import { useColors } from "../../themes/theme";
 import { TYPE } from "../../themes/tokens";
-import { BOX, diagramPaths, NUT_X } from "./geometry";
+import { BOX, diagramPaths } from "./geometry";
 
 interface Props {
   readonly frets: Frets;
@@ -15,7 +15,7 @@ interface Props {
 
 export const ChordDiagram = memo(function ChordDiagram({ frets, style }: Props): ReactNode {
   const colors = useColors();
-  const { firstFret, grid, nut, markers, dots } = diagramPaths(frets);
+  const { firstFret, labelX, grid, nut, markers, dots } = diagramPaths(frets);
   return (
     <View aria-hidden style={[layout.untouchable, style]}>
       <Svg
@@ -29,7 +29,7 @@ export const ChordDiagram = memo(function ChordDiagram({ frets, style }: Props):
           <Path d={nut} stroke={colors.text} strokeWidth={3} />
         ) : (
           <Text
-            x={NUT_X + 10}
+            x={labelX}
             y={BOX.height - 1}
             textAnchor="middle"
             fill={colors.muted}

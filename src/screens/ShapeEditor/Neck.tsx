@@ -66,8 +66,9 @@ export function Neck({ frets, setup, chord, gripKey }: Props): ReactNode {
     const lefts = stoppedFrets(value).map((fret) => (fret - 1) * TOUCH);
     if (!view || lefts.length === 0) return;
     const showsAll = { min: Math.max(...lefts) + TOUCH - view.width, max: Math.min(...lefts) };
-    if (showsAll.min <= showsAll.max)
-      scroller.current?.scrollTo({ x: clamp(scrolled.current, showsAll) });
+    // On the way back the board goes as near the nut as it can, so that fret 2 is not taken for 1.
+    const from = showsAll.max + TOUCH <= scrolled.current ? 0 : scrolled.current;
+    if (showsAll.min <= showsAll.max) scroller.current?.scrollTo({ x: clamp(from, showsAll) });
   }, [value, view]);
 
   const tones = chord ? chordNotes(chord, gripKey) : [];
