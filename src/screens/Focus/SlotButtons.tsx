@@ -18,7 +18,7 @@ export function SlotButtons(): ReactNode {
   const styles = useStyles();
   const { t, patternLabel, patternName } = useWords();
   const { library, cardMode } = useStores();
-  const { wide } = useViewport();
+  const { short, wide } = useViewport();
   const { focusSlots, activePattern } = useSong("focusSlots", "activePattern");
   const patterns = useLibrary((state) => state.patterns);
   const looping = useStore(cardMode) === "pattern";
@@ -53,7 +53,7 @@ export function SlotButtons(): ReactNode {
             style={[
               layout.center,
               styles.slot,
-              wide && styles.inOneRow,
+              (short || wide) && styles.inOneRow,
               chosen && !playing && styles.pending,
               playing && styles.playing,
             ]}

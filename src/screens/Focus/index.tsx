@@ -74,6 +74,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.gap,
     overflow: "hidden",
   },
-  top: { justifyContent: "space-between" },
+  top: { justifyContent: "space-between", gap: 0 },
   guide: { minHeight: SPACE.gap },
 });
