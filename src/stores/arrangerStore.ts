@@ -31,6 +31,8 @@ export interface ArrangerState {
   /** Where step entry writes. */
   readonly cursor: Ticks;
   readonly selection: Selection | null;
+  /** The first bar in view, counted from 0. */
+  readonly firstBar: number;
   /** A place for the timeline to bring into view. Each request is a new object. */
   readonly sought: { readonly tick: Ticks };
   readonly history: History<Snapshot>;
@@ -69,12 +71,15 @@ function staysSelected({ lane, tick }: Selection, { arrangement, cursor }: Snaps
 }
 
 export function createArrangerStore(library: LibraryStore): ArrangerStore {
-  const afresh = (song: Song): Pick<ArrangerState, "cursor" | "selection" | "history"> => {
+  const afresh = (
+    song: Song,
+  ): Pick<ArrangerState, "cursor" | "selection" | "firstBar" | "history"> => {
     const last = visibleChords(song).at(-1);
     const cursor = last ? endOf(last) : 0;
     return {
       cursor,
       selection: null,
+      firstBar: 0,
       history: startHistory({ arrangement: arrangementOf(song), cursor }),
     };
   };

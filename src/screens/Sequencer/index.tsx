@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { TabScreen } from "../../components/Screen";
 import { Button } from "../../components/ui/Button";
 import { EmptyState } from "../../components/ui/EmptyState";
+import { Measured } from "../../components/ui/Measured";
 import { Text } from "../../components/ui/Text";
 import { useSilenceOnLeaving } from "../../hooks/useSilenceOnLeaving";
 import { useLibrary } from "../../hooks/useStores";
@@ -59,7 +60,6 @@ export function SequencerScreen({
   const { wide } = useViewport();
   const mode = useArranger((state) => state.mode);
   const hasCards = useLibrary((library) => openSong(library).cards.length > 0);
-  const songId = useLibrary((library) => library.openSongId);
   const asRoll = mode === "row";
   useSilenceOnLeaving();
 
@@ -75,7 +75,9 @@ export function SequencerScreen({
     >
       {hasCards ? (
         <>
-          <Timeline key={songId} asRoll={asRoll} />
+          <Measured>
+            {(room) => <Timeline key={String(asRoll)} room={room} asRoll={asRoll} />}
+          </Measured>
           <Assistant />
         </>
       ) : (

@@ -1,6 +1,5 @@
-import { type ReactNode, type RefObject, useMemo, useRef } from "react";
+import { type ReactNode, useMemo } from "react";
 import { FlatList, ScrollView, StyleSheet, View } from "react-native";
-import { Measured } from "../../../components/ui/Measured";
 import { Text, variantToFit } from "../../../components/ui/Text";
 import { useCardLooks } from "../../../hooks/useCardLooks";
 import type { Size } from "../../../hooks/useSize";
@@ -16,11 +15,10 @@ import { useScrolling } from "./useScrolling";
 interface Props {
   readonly room: Size;
   readonly asRoll: boolean;
-  readonly firstBarRef: RefObject<number>;
 }
 
 /** Only the staves near the screen exist, so 256 bars cost what 16 do. */
-function Staves({ room, asRoll, firstBarRef }: Props): ReactNode {
+export function Timeline({ room, asRoll }: Props): ReactNode {
   const song = useSong("bars", "meter");
   const looks = useCardLooks();
   const { meter } = song;
@@ -29,7 +27,7 @@ function Staves({ room, asRoll, firstBarRef }: Props): ReactNode {
     () => (asRoll ? rollGeometry(meter, rows) : chartGeometry(meter, room.width)),
     [asRoll, meter, rows, room.width],
   );
-  const { frame, list, playhead, onScroll } = useScrolling(geometry, room, firstBarRef);
+  const { frame, list, playhead, onScroll } = useScrolling(geometry, room);
   const { staveTicks, staveSize } = geometry;
   const end = writableTicks(song);
 
@@ -89,17 +87,6 @@ function Staves({ room, asRoll, firstBarRef }: Props): ReactNode {
         staves
       )}
     </View>
-  );
-}
-
-export function Timeline({ asRoll }: Pick<Props, "asRoll">): ReactNode {
-  const firstBarRef = useRef(0);
-  return (
-    <Measured>
-      {(room) => (
-        <Staves key={String(asRoll)} room={room} asRoll={asRoll} firstBarRef={firstBarRef} />
-      )}
-    </Measured>
   );
 }
 

@@ -22,11 +22,7 @@ interface Scrolling {
  * Keeps the playhead and the cursor in view, and tells drags where the timeline has scrolled to.
  * It notes the first bar in view, and returns to it when the bars are laid out anew.
  */
-export function useScrolling(
-  geometry: Geometry,
-  room: Size,
-  firstBarRef: RefObject<number>,
-): Scrolling {
+export function useScrolling(geometry: Geometry, room: Size): Scrolling {
   const { player, arranger, library } = useStores();
   const { rows, bar, staveTicks, staveSize } = geometry;
   const axis = rows > 0 ? "x" : "y";
@@ -53,6 +49,8 @@ export function useScrolling(
       const place = player.songPosition()?.place ?? -1;
       const stave = Math.floor(place / staveTicks);
       playhead.set(place);
+      // The bars hold still under a finger that is aiming at one.
+      if (useDrag.getState().drop) return;
       if (place >= 0 && stave !== playingStave.current) reveal(place);
       playingStave.current = stave;
     },
@@ -69,9 +67,9 @@ export function useScrolling(
   );
 
   useEffect(() => {
-    const offset = Math.floor(firstBarRef.current / staveBars) * staveSize;
+    const offset = Math.floor(arranger.getState().firstBar / staveBars) * staveSize;
     requestAnimationFrame(() => list.current?.scrollToOffset({ offset, animated: false }));
-  }, [firstBarRef, staveBars, staveSize]);
+  }, [arranger, staveBars, staveSize]);
 
   useEffect(() => {
     let origin = { x: 0, y: 0 };
@@ -95,8 +93,9 @@ export function useScrolling(
 
   function noteScroll(along: "x" | "y", offset: number): void {
     scrolled.current[along] = offset;
-    if (along === axis)
-      firstBarRef.current = Math.max(0, Math.round(offset / staveSize)) * staveBars;
+    if (along !== axis) return;
+    const firstBar = Math.max(0, Math.round(offset / staveSize)) * staveBars;
+    if (firstBar !== arranger.getState().firstBar) arranger.setState({ firstBar });
   }
 
   return {
