@@ -67,9 +67,11 @@ test("turning the phone in the middle of a hold neither stops the pattern nor le
   await expectStopOnLift(page, finger);
 });
 
-test("leaving with a card still held stops the pattern", async ({ app, page }) => {
+test("a stray finger does not exit, and leaving stops a held card", async ({ app, page }) => {
   await holdAm(app);
   await app.fingers.tap(app.get("back"));
+  await expectTempo(page, 120);
+  await app.get("back").press("Enter");
   await expect(app.get("focus")).toHaveCount(0);
   await listenFor(page, 0.3);
   const sounded = await soundedSamples(page);
