@@ -169,9 +169,9 @@ describe("while playing", () => {
     expect(strokes(player.until(9))).toBe("Am@0 F@1");
   });
 
-  test("a new tempo keeps the place", () => {
+  test("a new tempo takes over after the queued notes, and keeps the place", () => {
     const player = playing(song)
-      .until(1.44)
+      .until(1.17)
       .steer({ song: { ...song, tempo: 60 } });
     expect(strokes(player.until(9))).toBe("Am@0 C@1 G@2.5 F@4.5");
   });

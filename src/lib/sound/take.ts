@@ -11,7 +11,7 @@ import { type Pattern, patternAt, plainStep } from "../rhythm/pattern";
 import type { Song } from "../song/song";
 import { chordAt, latestAt, loopOf, songTicks, visibleChords } from "../song/timeline";
 import { CLICKS } from "./samples";
-import { type Hit, MOST_FEEL, patternHit, type Score } from "./score";
+import { firstFreeTick, type Hit, patternHit, type Score } from "./score";
 import { type Fingering, fingeringOf } from "./stroke";
 import { steadyTempo, type TempoMap, tickAt, withPace } from "./tempoMap";
 
@@ -70,7 +70,7 @@ export function steerTake(take: Take, wish: TakeWish, time: Seconds): Take {
   const bar = barTicks(song.meter);
   const tick = Math.max(0, Math.floor(tickAt(take.tempoMap, time)));
   const place = Math.floor((placeAt(take, tick) * bar) / barTicks(take.song.meter));
-  const unplayed = tickAt(take.tempoMap, time + MOST_FEEL);
+  const unplayed = firstFreeTick(takeScore(take), time);
   return {
     ...take,
     ...wish,
