@@ -47,8 +47,6 @@ export function SongsScreen({ navigation }: BottomTabScreenProps<Tabs, "songs">)
   }
 
   function create(): void {
-    // Fixed from the start, so that a double tap on OK makes one song.
-    const stamp = services.stamp();
     askText({
       title: t("songs.new"),
       initial: uniqueName(
@@ -57,7 +55,7 @@ export function SongsScreen({ navigation }: BottomTabScreenProps<Tabs, "songs">)
       ),
       errorOf: words.nameError,
       async submit(name) {
-        const saved = await library.edit((state) => createSong(state, name, stamp));
+        const saved = await library.edit((state) => createSong(state, name, services.stamp()));
         if (saved) navigation.navigate("palette");
         return saved;
       },
