@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useEffectEvent } from "react";
+import { useEffect } from "react";
 import { useStores } from "../../hooks/useStores";
 import type { Direction } from "../../lib/sound/samples";
 import { isCovered, useOverlays } from "../ui/overlays";

@@ -3,7 +3,7 @@ export type Ticks = number;
 export type Seconds = number;
 export type Bpm = number;
 
-export const QUARTER: Ticks = 12;
+const QUARTER: Ticks = 12;
 export const EIGHTH: Ticks = QUARTER / 2;
 
 export const METERS = ["2/4", "3/4", "4/4", "6/8"] as const;

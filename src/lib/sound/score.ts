@@ -31,7 +31,7 @@ const HUMANIZE_MS = 0.2;
 const CLICK_GAIN = 0.4;
 
 /** The furthest that an offset and humanize together can move a stroke. */
-export const MOST_FEEL: Seconds = (LIMITS.offsetMs.max + LIMITS.feel.max * HUMANIZE_MS) / 1000;
+const MOST_FEEL: Seconds = (LIMITS.offsetMs.max + LIMITS.feel.max * HUMANIZE_MS) / 1000;
 
 /** Strokes further apart than two triplet eighths take no notice of each other. */
 const REACH: Ticks = 8;
