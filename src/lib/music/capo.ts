@@ -4,7 +4,7 @@ import { shapesFor } from "./builtinShapes";
 import type { Chord } from "./chord";
 import type { Instrument, Setup } from "./instrument";
 
-export interface SetupScore {
+interface SetupScore {
   readonly setup: Setup;
   /** How many of the chords have an open shape on this setup. */
   readonly open: number;

@@ -6,7 +6,7 @@ import { CHORD_TYPES, hasIntervals, type Quality } from "./quality";
 import { spellRoot } from "./spelling";
 
 /** What a chord does in its key. Secondary dominants and borrowed chords share one role. */
-export type Role = "tonic" | "subdominant" | "dominant" | "secondary";
+type Role = "tonic" | "subdominant" | "dominant" | "secondary";
 
 export interface Degree {
   /** "ii°", "V7/V", "♭VII". */

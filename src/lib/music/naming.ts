@@ -3,7 +3,7 @@ import { type Key, scaleSet } from "./key";
 import { PITCH_CLASSES, type PitchClass, pitchClass, pitchesIn, type PitchSet } from "./pitch";
 import { CHORD_TYPES, type Familiarity, hasIntervals, QUALITIES } from "./quality";
 
-export type Omission = "none" | "fifth" | "root";
+type Omission = "none" | "fifth" | "root";
 
 export interface Naming {
   readonly chord: Chord;

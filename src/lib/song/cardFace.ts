@@ -11,7 +11,7 @@ import { wantedNotes } from "./voicing";
  * How a card relates to the user's shape that it came from: played as saved; shifted by a capo,
  * the instrument or a slide; replaced by a built-in grip; or stuck where it could not follow.
  */
-export type Fit = "exact" | "shifted" | "replaced" | "stuck";
+type Fit = "exact" | "shifted" | "replaced" | "stuck";
 
 /** What is printed on a chord card. It always describes what the card really sounds. */
 export interface CardFace {

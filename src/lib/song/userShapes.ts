@@ -14,7 +14,7 @@ function cameFrom(card: Card, shapeId: string): card is ChordCard & { origin: Or
   return card.type === "chord" && card.origin?.shapeId === shapeId;
 }
 
-export function usesShape(song: Song, shapeId: string): boolean {
+function usesShape(song: Song, shapeId: string): boolean {
   return song.cards.some((card) => cameFrom(card, shapeId));
 }
 
