@@ -1,5 +1,5 @@
-import { expectSound } from "./expectSound";
 import { strokeOf } from "./support/audioSpy";
+import { expectSound } from "./support/expectSound";
 import { expect, test } from "./support/test";
 
 test.beforeEach(async ({ app }) => {

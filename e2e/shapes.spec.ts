@@ -1,7 +1,7 @@
 import { addShape } from "../src/lib/song/palette";
 import { ownShape, songIn } from "../test/songs";
-import { expectSound } from "./expectSound";
 import { strokeOf } from "./support/audioSpy";
+import { expectSound } from "./support/expectSound";
 import { expect, test } from "./support/test";
 
 function openWithCard(app, shape) {

@@ -1,8 +1,8 @@
 import { indices } from "../src/lib/list";
 import { addMute } from "../src/lib/song/palette";
 import { songIn } from "../test/songs";
-import { expectSound } from "./expectSound";
 import { soundedSamples, strokeOf } from "./support/audioSpy";
+import { expectSound } from "./support/expectSound";
 import { pointOf } from "./support/fingers";
 import { expect, test } from "./support/test";
 

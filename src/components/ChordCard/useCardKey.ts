@@ -8,8 +8,8 @@ import { isCovered, useOverlays } from "../ui/overlays";
 export function useCardKey(place: number, press: (side: Direction) => () => void): void {
   const { cardKeys } = useStores().services;
   const navigation = useNavigation();
-  const pressIfInView = useEffectEvent((side: Direction) =>
-    navigation.isFocused() && !isCovered(useOverlays.getState()) ? press(side) : undefined,
-  );
-  useEffect(() => cardKeys?.watch(place, (side) => pressIfInView(side)), [cardKeys, place]);
+  useEffect(() => {
+    const inView = (): boolean => navigation.isFocused() && !isCovered(useOverlays.getState());
+    return cardKeys?.watch(place, (side) => (inView() ? press(side) : undefined));
+  }, [cardKeys, place, press, navigation]);
 }

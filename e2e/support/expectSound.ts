@@ -1,5 +1,5 @@
-import { forgetNotes, soundedSamples } from "./support/audioSpy";
-import { expect } from "./support/test";
+import { forgetNotes, soundedSamples } from "./audioSpy";
+import { expect } from "./test";
 
 /** Checks which samples an action sends to the audio graph, and in what order. */
 export async function expectSound({ page }, action, samples) {
