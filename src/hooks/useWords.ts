@@ -1,9 +1,11 @@
-import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
+import { createContext, useContext } from "react";
+import { i18n } from "../locales/i18n";
 import { type Words, wordsIn } from "../locales/words";
+
+/** One subscription to the language serves every component, of which a fretboard alone has seventy. */
+export const WordsContext = createContext(wordsIn(i18n.t));
 
 /** The translator, and the phrases that several screens build with it. */
 export function useWords(): Words {
-  const { t } = useTranslation();
-  return useMemo(() => wordsIn(t), [t]);
+  return useContext(WordsContext);
 }

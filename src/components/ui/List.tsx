@@ -1,5 +1,12 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { isValidElement, type ReactElement, type ReactNode, useEffect, useRef } from "react";
+import {
+  isValidElement,
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useRef,
+  useState,
+} from "react";
 import { StyleSheet, View } from "react-native";
 import { layout } from "../../themes/layout";
 import { SPACE } from "../../themes/tokens";
@@ -19,9 +26,15 @@ interface Props<T> {
   readonly topic?: string;
 }
 
+/** About a row beyond each edge. */
+const DRAW_DISTANCE = 100;
+
 /** A list of any length under section labels. Empty sections are left out. */
 export function List<T extends object>({ sections, renderItem, topic }: Props<T>): ReactNode {
   const list = useRef<FlashListRef<T | ReactElement>>(null);
+  const scrolled = useRef(0);
+  // A browser gives a covered screen no room, and FlashList would then draw every row to fill it.
+  const [hasRoom, setHasRoom] = useState(true);
   useEffect(() => {
     if (topic !== undefined) list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [topic]);
@@ -33,19 +46,29 @@ export function List<T extends object>({ sections, renderItem, topic }: Props<T>
       : content;
   });
   return (
-    <FlashList
-      ref={list}
-      data={rows}
-      getItemType={(row) => (isValidElement(row) ? "element" : "item")}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-      renderItem={({ item }) => (
-        <View style={[layout.column, styles.row]}>
-          {isValidElement(item) ? item : renderItem(item)}
-        </View>
+    <View
+      style={layout.fill}
+      onLayout={({ nativeEvent }) => setHasRoom(nativeEvent.layout.width > 0)}
+    >
+      {hasRoom && (
+        <FlashList
+          drawDistance={DRAW_DISTANCE}
+          onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y)}
+          onLoad={() => list.current?.scrollToOffset({ offset: scrolled.current, animated: false })}
+          ref={list}
+          data={rows}
+          getItemType={(row) => (isValidElement(row) ? "element" : "item")}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+          renderItem={({ item }) => (
+            <View style={[layout.column, styles.row]}>
+              {isValidElement(item) ? item : renderItem(item)}
+            </View>
+          )}
+        />
       )}
-    />
+    </View>
   );
 }
 

@@ -18,6 +18,7 @@ import { COLUMN, RADIUS, SPACE, TOUCH } from "../../themes/tokens";
 import { IconButton } from "./Button";
 import { useOverlays } from "./overlays";
 import { Text } from "./Text";
+import { Unhurried } from "./Unhurried";
 
 export interface SheetProps {
   /** The sheet is open for as long as it is mounted. This asks its owner to unmount it. */
@@ -74,53 +75,55 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
 
   return (
     <Portal>
-      <BottomSheet
-        ref={sheet}
-        enablePanDownToClose
-        accessible={false}
-        accessibilityRole="none"
-        accessibilityLabel={null}
-        animationConfigs={SLIDE}
-        topInset={insets.top + SPACE.gap}
-        backdropComponent={Backdrop}
-        backgroundComponent={Background}
-        handleComponent={Handle}
-        onClose={onClose}
-        style={{ marginHorizontal: Math.max(insets.left, insets.right, (width - COLUMN) / 2) }}
-      >
-        <BottomSheetScrollView
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          testID="sheet"
-          stickyHeaderIndices={[0]}
+      <Unhurried>
+        <BottomSheet
+          ref={sheet}
+          enablePanDownToClose
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          animationConfigs={SLIDE}
+          topInset={insets.top + SPACE.gap}
+          backdropComponent={Backdrop}
+          backgroundComponent={Background}
+          handleComponent={Handle}
+          onClose={onClose}
+          style={{ marginHorizontal: Math.max(insets.left, insets.right, (width - COLUMN) / 2) }}
         >
-          <View>
-            <View style={[layout.row, styles.header]}>
-              <IconButton
-                icon={X}
-                label={t("common.close")}
-                look="soft"
-                instant={holding}
-                testID="sheet-close"
-                onPress={slideAway}
-              />
-              <Text
-                role="heading"
-                variant="heading"
-                centered
-                numberOfLines={2}
-                style={styles.title}
-              >
-                {title}
-              </Text>
+          <BottomSheetScrollView
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            testID="sheet"
+            stickyHeaderIndices={[0]}
+          >
+            <View>
+              <View style={[layout.row, styles.header]}>
+                <IconButton
+                  icon={X}
+                  label={t("common.close")}
+                  look="soft"
+                  instant={holding}
+                  testID="sheet-close"
+                  onPress={slideAway}
+                />
+                <Text
+                  role="heading"
+                  variant="heading"
+                  centered
+                  numberOfLines={2}
+                  style={styles.title}
+                >
+                  {title}
+                </Text>
+              </View>
             </View>
-          </View>
-          <View style={[styles.content, { paddingBottom: insets.bottom + SPACE.gutter }]}>
-            {children}
-          </View>
-        </BottomSheetScrollView>
-      </BottomSheet>
+            <View style={[styles.content, { paddingBottom: insets.bottom + SPACE.gutter }]}>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </Unhurried>
     </Portal>
   );
 }

@@ -84,6 +84,8 @@ function Grid({ room }: { readonly room: Size }): ReactNode {
           itemExiting={null}
           itemsLayoutTransitionMode="reorder"
           scrollableRef={scroller}
+          // It runs on every frame for as long as it is enabled.
+          autoScrollEnabled={editing && overflows}
           onDragEnd={({ key, fromIndex, toIndex }) =>
             fromIndex === toIndex
               ? setMenuFor(Number(key))

@@ -1,6 +1,7 @@
 import { memo, type ReactNode, useMemo } from "react";
 import { View } from "react-native";
 import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reanimated";
+import { Unhurried } from "../../../components/ui/Unhurried";
 import type { CardLook } from "../../../hooks/useCardLooks";
 import type { Ticks } from "../../../lib/rhythm/meter";
 import { layout } from "../../../themes/layout";
@@ -41,12 +42,19 @@ export const Stave = memo(function Stave({
 
   // The roll is tall, so there the pattern lane and its warnings go on top, in sight.
   return (
-    <View style={[{ width: (to - from) * tickWidth }, rows === 0 && styles.inChart]}>
-      <Ruler stretch={inSong} />
-      <View style={rows > 0 && styles.reversed}>
-        <ChordLane stretch={stretch} looks={looks} />
-        <PatternLane stretch={inSong} />
-      </View>
+    <View
+      style={[
+        { width: (to - from) * tickWidth },
+        rows === 0 && [styles.inChart, { height: geometry.staveSize }],
+      ]}
+    >
+      <Unhurried>
+        <Ruler stretch={inSong} />
+        <View style={rows > 0 && styles.reversed}>
+          <ChordLane stretch={stretch} looks={looks} />
+          <PatternLane stretch={inSong} />
+        </View>
+      </Unhurried>
       <Animated.View testID="playhead" style={[layout.untouchable, styles.playhead, atPlayhead]} />
     </View>
   );
