@@ -79,15 +79,25 @@ export interface NearMiss {
   readonly extra: PitchClass | null;
 }
 
+const EVERY_CHORD = QUALITIES.flatMap((quality) =>
+  PITCH_CLASSES.map((root) => {
+    const chord = { root, quality };
+    return { chord, tones: chordSet(chord), essential: essentialSet(chord) };
+  }),
+);
+
+function atMostOne(set: PitchSet): boolean {
+  return (set & (set - 1)) === 0;
+}
+
 export function nearestChords(notes: PitchSet, key: Key): NearMiss[] {
-  const misses = QUALITIES.flatMap((quality) =>
-    PITCH_CLASSES.flatMap((root) => {
-      const chord = { root, quality };
-      const [missing = null, ...moreMissing] = pitchesIn(essentialSet(chord) & ~notes);
-      const [extra = null, ...moreExtra] = pitchesIn(notes & ~chordSet(chord));
-      return moreMissing.length + moreExtra.length > 0 ? [] : { chord, missing, extra };
-    }),
-  );
+  const misses = EVERY_CHORD.filter(
+    ({ tones, essential }) => atMostOne(essential & ~notes) && atMostOne(notes & ~tones),
+  ).map(({ chord, tones, essential }) => ({
+    chord,
+    missing: pitchesIn(essential & ~notes)[0] ?? null,
+    extra: pitchesIn(notes & ~tones)[0] ?? null,
+  }));
   return rankBy(misses, ({ chord, missing, extra }) => [
     Number(missing !== null && extra !== null),
     rarity(chord),

@@ -1,7 +1,7 @@
 import type { Language } from "../language";
 import { fold } from "../text";
 import { anyShapesFor, shapesFor } from "./builtinShapes";
-import { type Chord, chordSet, sameChord, voices } from "./chord";
+import { type Chord, chordSet, essentialSet, sameChord, voices } from "./chord";
 import { type Frets, sameFrets, soundingSet } from "./frets";
 import type { Setup } from "./instrument";
 import type { Key } from "./key";
@@ -61,16 +61,14 @@ function ownWhere({ own }: Catalogue, matches: (entry: Entry) => boolean): Shape
   return own.filter(matches).map(({ shape }) => shape);
 }
 
-/** A shape also goes by its other names, though a plain Am is no C6 that lost its fifth. */
-function sounds({ chord, notes }: Entry, wanted: Chord): boolean {
-  if (sameChord(chord, wanted) || notes === chordSet(wanted)) return true;
-  return voices(notes, wanted) && pitchesIn(notes).length > 3;
-}
-
 /** Every way to play the chord, the user's own first. */
 export function voicingsOf(wanted: Chord, catalogue: Catalogue): Shape[] {
+  // A shape also goes by its other names, though a plain Am is no C6 that lost its fifth.
+  const sets = [chordSet(wanted), essentialSet(wanted)].filter(
+    (set, index) => index === 0 || pitchesIn(set).length > 3,
+  );
   return [
-    ...ownWhere(catalogue, (entry) => sounds(entry, wanted)),
+    ...ownWhere(catalogue, ({ chord, notes }) => sets.includes(notes) || sameChord(chord, wanted)),
     ...anyShapesFor(wanted, catalogue.setup),
   ];
 }
