@@ -1,28 +1,32 @@
+import { LANGUAGES } from "../src/lib/language";
 import { audit } from "./support/audit";
 import { expect, test } from "./support/test";
 import { tour } from "./support/tour";
 
 const SIZES = { small: [320, 568], phone: [390, 844], landscape: [844, 390], tablet: [1024, 1366] };
-const LANGUAGES = ["en", "de", "ja", "fr", "es", "pt"];
 
-// Each language on the smallest phone and one other size. SCREENSHOTS=folder tours and saves them all.
-const folder = process.env.SCREENSHOTS;
-const tours = LANGUAGES.flatMap((locale, row) =>
-  Object.keys(SIZES).flatMap((size, column) =>
-    ["light", "dark"]
-      .filter(
-        (_, shade) =>
-          folder ||
-          ([0, (row % 3) + 1].includes(column) && shade === (row + Math.sign(column)) % 2),
-      )
-      .map((colorScheme) => ({ locale, size, colorScheme })),
+const EVERY_TOUR = Object.keys(SIZES).flatMap((size) =>
+  ["light", "dark"].flatMap((scheme) =>
+    LANGUAGES.map((language) => `${size}-${scheme}-${language}`),
   ),
 );
 
-for (const { locale, size, colorScheme } of tours) {
+/** Each language on the smallest phone, where text clips first, and each other size once. */
+const USUAL_TOURS = [
+  ...LANGUAGES.map((language, index) => `small-${index % 2 ? "dark" : "light"}-${language}`),
+  "phone-light-fr",
+  "landscape-dark-de",
+  "tablet-light-ja",
+];
+
+// SCREENSHOTS=folder takes every tour, and saves a picture at each stop.
+const folder = process.env.SCREENSHOTS;
+
+for (const label of folder ? EVERY_TOUR : USUAL_TOURS) {
+  const [size, colorScheme, locale] = label.split("-");
   test.describe(() => {
     const [width, height] = SIZES[size];
-    const label = `${size}-${colorScheme}-${locale}`;
+
     test.use({
       locale,
       colorScheme,

@@ -1,6 +1,6 @@
 import { expect } from "@playwright/test";
 import { key } from "../../test/music";
-import { databaseFile, databaseWith } from "./database";
+import { installLibrary } from "./database";
 import { fingersOn } from "./fingers";
 
 const exactly = (text) => new RegExp(`^${text.replace(/[()/]/g, "\\$&")}$`);
@@ -42,9 +42,7 @@ export async function appOn(page) {
       await app.open();
     },
     async openWith(library) {
-      await page.goto("/");
-      await expect(get("open-key-picker")).toBeVisible();
-      await databaseFile(page, await databaseWith(library));
+      await installLibrary(page, library);
       await app.open();
     },
 

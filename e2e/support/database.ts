@@ -1,45 +1,64 @@
+import { expect } from "@playwright/test";
 import { sqliteWith } from "../../test/sqlite";
 
-/** expo-sqlite keeps a pool of files in the browser, each with its database's name in a header. */
-async function swapFile(base64) {
-  const HEADER = 4096;
-  const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle("expo-sqlite");
-  for await (const handle of folder.values()) {
-    const file = await handle.getFile();
-    if (!/kirki\.db\0/.test(await file.slice(0, 512).text())) continue;
-    const [header, held] = await Promise.all(
-      [file.slice(0, HEADER), file.slice(HEADER)].map((part) => part.arrayBuffer()),
-    );
-    if (base64) {
-      const writer = await handle.createWritable();
-      await writer.write(
-        new Blob([header, Uint8Array.from(atob(base64), (byte) => byte.charCodeAt(0))]),
-      );
-      await writer.close();
-    }
-    return btoa(Array.from(new Uint8Array(held), (byte) => String.fromCharCode(byte)).join(""));
+// In a browser, expo-sqlite keeps a pool of files, each with a header that names its database.
+const HEADER = 4096;
+const isOurs = ({ bytes }) => bytes.slice(0, HEADER).includes("kirki.db\0");
+
+/** Runs in the page. Bytes travel as Latin-1 text. */
+async function exchangePool(replacements) {
+  const root = await navigator.storage.getDirectory();
+  const folder = await root.getDirectoryHandle("expo-sqlite", { create: true });
+  const found = [];
+  for await (const [name, handle] of folder) {
+    const bytes = new Uint8Array(await (await handle.getFile()).arrayBuffer());
+    found.push({ name, bytes: Array.from(bytes, (byte) => String.fromCharCode(byte)).join("") });
   }
-  throw new Error("The app has no database yet");
+  for (const { name, bytes } of replacements) {
+    const writer = await (await folder.getFileHandle(name, { create: true })).createWritable();
+    await writer.write(Uint8Array.from(bytes, (byte) => byte.charCodeAt(0)));
+    await writer.close();
+  }
+  return found;
 }
 
-/** Closes the app and gives its database file, after putting `bytes` in its place if given. */
-export async function databaseFile(page, bytes?) {
+async function closeAndExchange(page, replacements = []) {
+  let found;
   await page.goto("/metadata.json");
-  // The closed app's worker lets go of the file a moment later.
-  for (let tries = 50; ; tries--) {
-    try {
-      return Buffer.from(
-        await page.evaluate(swapFile, bytes && Buffer.from(bytes).toString("base64")),
-        "base64",
-      );
-    } catch (error) {
-      if (tries === 0) throw error;
-      await page.waitForTimeout(100);
-    }
-  }
+  // The closed app's worker lets go of its files a moment later.
+  await expect(async () => {
+    found = await page.evaluate(exchangePool, replacements);
+  }).toPass({ timeout: 30_000 });
+  return found;
+}
+
+const holding = (pool, database) =>
+  pool.map((file) =>
+    isOurs(file)
+      ? { ...file, bytes: file.bytes.slice(0, HEADER) + Buffer.from(database).toString("latin1") }
+      : file,
+  );
+
+/** Closes the app and gives its database file, after putting `replacement` in its place if given. */
+export async function databaseFile(page, replacement?) {
+  const pool = await closeAndExchange(page);
+  if (replacement) await closeAndExchange(page, holding(pool, replacement));
+  return Buffer.from(pool.find(isOurs).bytes.slice(HEADER), "latin1");
 }
 
 /** A database file holding these records, written by the app's own repository. */
 export async function databaseWith(library) {
   return (await sqliteWith(library)).raw.export();
+}
+
+let firstPool;
+
+/** Gives the app this library for its next launch. The pool of one real launch serves every test. */
+export async function installLibrary(page, library) {
+  if (!firstPool || page.url() !== "about:blank") {
+    await page.goto("/");
+    await expect(page.getByTestId("open-key-picker")).toBeVisible();
+    firstPool = await closeAndExchange(page);
+  }
+  await closeAndExchange(page, holding(firstPool, await databaseWith(library)));
 }
