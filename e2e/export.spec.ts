@@ -1,4 +1,3 @@
-import { readFile } from "node:fs/promises";
 import { inBrowser } from "../bench/inBrowser";
 import { longProgression, songIn } from "../test/songs";
 import { largestDifference, readWav } from "../test/wavFile";
@@ -15,14 +14,6 @@ const energy = (frames) => frames.reduce((sum, frame) => sum + frame * frame, 0)
 async function openExport(app, song) {
   await openSequencer(app, song);
   await app.press("open-export");
-}
-
-async function exportFile(app) {
-  const [download] = await Promise.all([
-    app.page.waitForEvent("download", { timeout: 60_000 }),
-    app.press("export-start"),
-  ]);
-  return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
 }
 
 const cachedFiles = (page) =>
@@ -46,7 +37,7 @@ test("acceptance 9: four looped bars export twice over as a 24-bit WAV of eight"
   await app.press("open-export", "export-loop", "repeats-more");
   await expect(app.get("export-summary")).toContainText("8 bars · 0:10 · 1.4 MB");
 
-  const { name, bytes } = await exportFile(app);
+  const { name, bytes } = await app.exportFile();
   const { frames, ...format } = readWav(bytes);
   expect(name).toBe("Carnaval demo.wav");
   expect(format).toEqual({ channels: 1, rate: SECOND, bits: 24 });
@@ -63,24 +54,24 @@ for (const format of ["wav", "m4a"]) {
   }) => {
     await openExport(app, VARIED_SONG);
     await app.press(`export-${format}`);
-    const first = await exportFile(app);
+    const first = await app.exportFile();
 
     await app.reload();
     await app.press("tab-sequencer", "transport-metronome", "open-count-in", "count-in-2");
     await app.closeSheet();
     await app.press("open-export", `export-${format}`);
-    expect((await exportFile(app)).bytes.equals(first.bytes)).toBe(true);
+    expect((await app.exportFile()).bytes.equals(first.bytes)).toBe(true);
   });
 }
 
 test("the M4A decodes to the same music as the WAV", async ({ app, page }) => {
   await openExport(app, VARIED_SONG);
-  const wav = readWav((await exportFile(app)).bytes).frames;
+  const wav = readWav((await app.exportFile()).bytes).frames;
   await expect(app.get("export-summary")).toContainText("Exported");
   await app.press("export-m4a");
   await expect(app.get("export-summary")).not.toContainText("Exported");
 
-  const { name, bytes } = await exportFile(app);
+  const { name, bytes } = await app.exportFile();
   const m4a = await decode(page, bytes);
   const error = wav.map((frame, at) => frame - m4a[at]);
   expect(name).toBe("Song.m4a");
@@ -93,7 +84,7 @@ test("the M4A decodes to the same music as the WAV", async ({ app, page }) => {
 test("the exported file is what the live audio graph plays", async ({ app }) => {
   const live = await inBrowser("e2e/support/throughGraph.ts");
   await openExport(app, VARIED_SONG);
-  const { frames } = readWav((await exportFile(app)).bytes);
+  const { frames } = readWav((await app.exportFile()).bytes);
   expect(peakDecibels(live)).toBeGreaterThan(-12);
   expect(largestDifference(live, frames)).toBeLessThan(1e-5);
 });
@@ -149,7 +140,7 @@ test("full storage says so and leaves no file", async ({ app, page, context, bas
 
   await app.press("export-loop");
   await expect(app.get("export-problem")).toHaveCount(0);
-  expect((await exportFile(app)).name).toBe("Song.wav");
+  expect((await app.exportFile()).name).toBe("Song.wav");
 });
 
 for (const [name, file] of [
@@ -162,7 +153,7 @@ for (const [name, file] of [
   }) => {
     await openExport(app, songIn("Am", "Am", { name }));
     await expect(app.get("export-summary")).toContainText(file);
-    expect((await exportFile(app)).name).toBe(file);
+    expect((await app.exportFile()).name).toBe(file);
     expect(await cachedFiles(page)).toEqual([file]);
     await app.reload();
     await expect.poll(() => cachedFiles(page)).toEqual([]);

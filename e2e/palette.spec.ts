@@ -120,3 +120,14 @@ test("a full palette refuses a card, but keeps a shape that was drawn for it", a
   await app.press("open-search", "filter-mine");
   await expect(app.get("result-name")).toHaveText(["Fadd9"]);
 });
+
+test("the smallest phone shows the whole standard chart, with its degrees", async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.open();
+  await app.pickKey("G");
+  await expect(app.get("card-degree")).toHaveCount(10);
+  await expect(app.card("F")).toBeInViewport({ ratio: 1 });
+});

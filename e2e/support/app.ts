@@ -1,3 +1,4 @@
+import { readFile } from "node:fs/promises";
 import { expect } from "@playwright/test";
 import { key } from "../../test/music";
 import { installLibrary } from "./database";
@@ -56,6 +57,13 @@ export async function appOn(page) {
       await page.waitForTimeout(800);
       await finger.lift();
       await expect(get("card-remove")).toBeVisible();
+    },
+    async exportFile() {
+      const [download] = await Promise.all([
+        page.waitForEvent("download", { timeout: 60_000 }),
+        app.press("export-start"),
+      ]);
+      return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
     },
     async enterChords(progression) {
       for (const name of progression.split(" ")) await app.named("entry-chord", name).click();

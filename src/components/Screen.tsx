@@ -27,6 +27,7 @@ interface HeaderProps extends Pick<Props, "controls"> {
 }
 
 const WIDTH_TO_FOLD = 780;
+const FOLDED_TITLE_ROOM = 120;
 const TITLE_MARGINS = 2 * (SPACE.gutter + TOUCH);
 
 function Header({ heading, controls, actions }: HeaderProps): ReactNode {
@@ -63,8 +64,8 @@ export function TabScreen({ title, controls, children }: Props): ReactNode {
             role="heading"
             variant={variantToFit(
               title,
-              short ? 100 : width - TITLE_MARGINS,
-              narrow ? "large" : "title",
+              short ? FOLDED_TITLE_ROOM : width - TITLE_MARGINS,
+              short ? "heading" : narrow ? "large" : "title",
               "control",
             )}
             numberOfLines={2}
@@ -99,18 +100,23 @@ export function TabScreen({ title, controls, children }: Props): ReactNode {
   );
 }
 
+interface StackProps extends Props {
+  readonly actions?: ReactNode;
+  /** Ignores every touch. */
+  readonly busy?: boolean;
+}
+
 /** A screen that opens over the tabs and has a way back. */
-export function StackScreen({
-  title,
-  controls,
-  actions,
-  children,
-}: Props & { readonly actions?: ReactNode }): ReactNode {
+export function StackScreen({ title, controls, actions, busy, children }: StackProps): ReactNode {
   const { t } = useWords();
   const { goBack } = useNavigation();
   const { width } = useWindowDimensions();
   return (
-    <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      aria-busy={busy}
+      style={[layout.fill, busy && layout.untouchable]}
+    >
       <SafeAreaView style={layout.fill}>
         <Header
           controls={controls}
@@ -127,7 +133,7 @@ export function StackScreen({
               <Text
                 role="heading"
                 variant={variantToFit(title, width - TITLE_MARGINS, "heading", "control")}
-                numberOfLines={2}
+                numberOfLines={3}
                 style={layout.shrink}
               >
                 {title}

@@ -20,11 +20,18 @@ interface Props extends Size {
   readonly sides: boolean;
 }
 
+/** The name grows with the card, so that it reads from a music stand. */
+const LARGEST_TITLES = [
+  [230, "title"],
+  [160, "large"],
+] as const;
 const CORNER = { badge: 28, icon: 12 };
 
 export function Face({ look, sides, width, height }: Props): ReactNode {
   const { card, title, degree, own, notes, flagged } = look;
-  const degreeNames = useLibrary(({ settings }) => settings.degreeNames);
+  // On a tiny card the degree would take a line of its own, and leave no room for the diagram.
+  const degreeNames =
+    useLibrary(({ settings }) => settings.degreeNames) && (width >= 84 || height >= 80);
   const roomy = width >= 104 && height >= 104;
   // A low card has no height for a line of text over its diagram, so they share a row.
   const cramped = height < 84 && notes.length > 0;
@@ -33,7 +40,7 @@ export function Face({ look, sides, width, height }: Props): ReactNode {
   const variant = variantToFit(
     title,
     width - 2 * padding - (ownName ? CORNER.icon : CORNER.badge),
-    Math.min(width, height * 1.2) >= 160 ? "large" : "heading",
+    LARGEST_TITLES.find(([least]) => Math.min(width, height * 1.2) >= least)?.[1] ?? "heading",
   );
 
   return (

@@ -27,9 +27,6 @@ interface Props extends Size {
   readonly onMenu?: (id: CardId) => void;
 }
 
-/** On a smaller card the degree would take a line of its own, and leave no room for the diagram. */
-const LEAST_FOR_DEGREE: Size = { width: 100, height: 80 };
-
 function Light({
   level,
   style,
@@ -58,7 +55,6 @@ export const ChordCard = memo(function ChordCard({
   const onFinger = useCallback((x: number) => press(x > width / 2 ? "down" : "up"), [press, width]);
   useCardKey(place, press);
 
-  const tiny = width < LEAST_FOR_DEGREE.width && height < LEAST_FOR_DEGREE.height;
   const wash = [layout.fill, { backgroundColor: tint(color) }];
   return (
     <TouchArea
@@ -81,12 +77,7 @@ export const ChordCard = memo(function ChordCard({
         <Light level={up} style={wash} />
         <Light level={down} style={wash} />
       </View>
-      <Face
-        look={tiny ? { ...look, degree: null } : look}
-        sides={mode === "play"}
-        width={width}
-        height={height}
-      />
+      <Face look={look} sides={mode === "play"} width={width} height={height} />
       <Light level={either} style={[layout.overlay, styles.ring, { borderColor: color }]} />
     </TouchArea>
   );

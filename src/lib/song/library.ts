@@ -1,10 +1,10 @@
 import type { Language } from "../language";
 import { mapChanged, upsert } from "../list";
 import type { UserShape } from "../music/shape";
-import type { Pattern } from "../rhythm/pattern";
+import { type Pattern, samePattern } from "../rhythm/pattern";
 import { uniqueName } from "../text";
 import { newSong, type Song, type Stamp } from "./song";
-import { forgetPattern } from "./songPatterns";
+import { choosePattern, forgetPattern } from "./songPatterns";
 
 export const DIAGRAM_SIZES = ["S", "M", "L"] as const;
 export const KEY_PICKERS = ["circle", "grid"] as const;
@@ -85,7 +85,13 @@ export function deleteSong(library: Library, id: string, untitled: string, stamp
 }
 
 export function savePattern(library: Library, pattern: Pattern): Library {
-  return { ...library, patterns: upsert(library.patterns, pattern) };
+  const saved = { ...library, patterns: upsert(library.patterns, pattern) };
+  const remetered = library.patterns.some(
+    (old) => samePattern(old, pattern) && old.meter !== pattern.meter,
+  );
+  return mapSongs(saved, (song) =>
+    remetered && samePattern(song.activePattern, pattern) ? choosePattern(song, pattern) : song,
+  );
 }
 
 export function deletePattern(library: Library, pattern: Pattern): Library {

@@ -1,6 +1,8 @@
 import { written } from "../../../test/rhythm";
 import { preset, songIn } from "../../../test/songs";
+import { copyOfPattern, redivide } from "../rhythm/editPattern";
 import { DEFAULT_PATTERN, refOf } from "../rhythm/pattern";
+import { savePattern } from "./library";
 import { placePattern } from "./sequence";
 import {
   choosePattern,
@@ -68,4 +70,11 @@ describe("forgetting a pattern", () => {
     const song = songIn("Am", "Am C");
     expect(forgetPattern(song, MINE)).toBe(song);
   });
+});
+
+test("only an empty song follows its pattern into a new meter", () => {
+  const own = copyOfPattern(preset("huayno-basic"), "own", "Mine");
+  const songs = [songIn("Am"), songIn("Am", "Am")].map((song) => choosePattern(song, own));
+  const saved = savePattern({ songs, patterns: [own] }, redivide(own, { ...own, meter: "6/8" }));
+  expect(saved.songs.map(({ meter }) => meter)).toEqual(["6/8", "2/4"]);
 });

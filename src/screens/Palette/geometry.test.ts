@@ -8,7 +8,7 @@ test.each([
   ["a phone", { width: 358, height: 560 }, 3],
   ["a large phone", { width: 398, height: 640 }, 3],
   ["a phone on its side", { width: 812, height: 220 }, 6],
-  ["a tablet", { width: 992, height: 1100 }, 5],
+  ["a tablet", { width: 992, height: 1100 }, 4],
 ])("the standard chart fits %s", (_, room, columns) => {
   const grid = gridLayout(room, "M");
   expect(grid.columns).toBe(columns);

@@ -19,9 +19,9 @@ const SIZES = {
 export function gridLayout(room: Size, size: Settings["diagramSize"]): GridLayout {
   const wanted = SIZES[size];
   // A tablet has the height for larger cards as well as more of them.
-  const scale = room.height > 600 ? 1.35 : 1;
+  const scale = clamp(room.height / 560, { min: 1, max: 1.7 });
   const columns = Math.max(
-    wanted.columns,
+    wanted.columns + (room.width > 700 ? 1 : 0),
     Math.round(room.width / (wanted.width * scale + SPACE.gap)),
   );
   const width = (room.width + SPACE.gap) / columns - SPACE.gap;
@@ -29,7 +29,7 @@ export function gridLayout(room: Size, size: Settings["diagramSize"]): GridLayou
   const height = Math.floor(
     clamp(room.height / rows - SPACE.gap, {
       min: wanted.leastHeight,
-      max: Math.max(width * 0.9, Math.min(124, width * 1.15)),
+      max: Math.max(width, Math.min(124, width * 1.15)),
     }),
   );
   return { columns, width, height };

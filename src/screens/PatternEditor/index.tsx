@@ -10,7 +10,7 @@ import { Labelled } from "../../components/ui/Row";
 import { SectionLabel } from "../../components/ui/SectionLabel";
 import { Stepper } from "../../components/ui/Stepper";
 import { TextField } from "../../components/ui/TextField";
-import { useDiscardGuard } from "../../components/useDiscardGuard";
+import { useEditorExit } from "../../components/useEditorExit";
 import { useDraft } from "../../hooks/useDraft";
 import { useFreePatternName } from "../../hooks/usePatterns";
 import { useLibrary, useSong, useStores } from "../../hooks/useStores";
@@ -41,7 +41,7 @@ export function PatternEditorScreen({
   const [name, setName] = useState(start.name);
   const [wanted, select] = useState(0);
   const selected = Math.min(wanted, pattern.steps.length - 1);
-  const leave = useDiscardGuard(pattern !== start || name !== start.name);
+  const { saving, saveAndLeave } = useEditorExit(pattern !== start || name !== start.name);
 
   const setOffset = useCallback(
     (index: number, offsetMs: number) =>
@@ -56,11 +56,12 @@ export function PatternEditorScreen({
       as === "copy"
         ? copyOfPattern(pattern, services.stamp().id, freeName(name))
         : { ...pattern, name: tidyName(name) };
-    if (await library.edit((state) => savePattern(state, saved))) leave();
+    await saveAndLeave(() => library.edit((state) => savePattern(state, saved)));
   }
 
   return (
     <StackScreen
+      busy={saving}
       title={tidyName(name) || start.name}
       actions={
         <>

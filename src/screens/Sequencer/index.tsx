@@ -61,6 +61,8 @@ export function SequencerScreen({
   const mode = useArranger((state) => state.mode);
   const hasCards = useLibrary((library) => openSong(library).cards.length > 0);
   const asRoll = mode === "row";
+  // The roll needs all the height that it can get, and leaves the tray's place free.
+  const assistantInDock = asRoll && wide;
   useSilenceOnLeaving();
 
   return (
@@ -78,7 +80,7 @@ export function SequencerScreen({
           <Measured>
             {(room) => <Timeline key={String(asRoll)} room={room} asRoll={asRoll} />}
           </Measured>
-          <Assistant />
+          {!assistantInDock && <Assistant />}
         </>
       ) : (
         <EmptyState
@@ -96,6 +98,11 @@ export function SequencerScreen({
       <View style={[styles.dock, wide ? layout.row : layout.stack]}>
         {hasCards && !asRoll && (
           <View style={wide && layout.fill}>{mode === "step" ? <StepTray /> : <DragTray />}</View>
+        )}
+        {hasCards && assistantInDock && (
+          <View style={layout.fill}>
+            <Assistant />
+          </View>
         )}
         <TransportBar />
       </View>

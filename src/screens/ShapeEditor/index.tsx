@@ -13,12 +13,14 @@ import { tell } from "../../components/ui/overlays";
 import { Panes } from "../../components/ui/Panes";
 import { SectionLabel } from "../../components/ui/SectionLabel";
 import { SwitchRow } from "../../components/ui/SwitchRow";
+import { Text } from "../../components/ui/Text";
 import { FieldError, TextField } from "../../components/ui/TextField";
 import { useSong, useStores } from "../../hooks/useStores";
 import { useWords } from "../../hooks/useWords";
 import { type Frets, slide } from "../../lib/music/frets";
 import { chordName } from "../../lib/music/spelling";
 import type { Routes } from "../../routes";
+import { TYPE } from "../../themes/tokens";
 import { Neck } from "./Neck";
 import { Remarks } from "./Remarks";
 import { Suggestions } from "./Suggestions";
@@ -38,7 +40,7 @@ export function ShapeEditorScreen({
   const { frets, instrument, chord, gripKey } = draft;
   const field = useFretsField(frets);
   const [place, setPlace] = useState(true);
-  const save = useSaveShape(draft, place, cardId);
+  const { saving, save } = useSaveShape(draft, place, cardId);
 
   const strum = (grip: Frets): void => player.strum({ setup: { instrument, capo }, frets: grip });
   const slideButton = (by: 1 | -1): ReactNode => {
@@ -60,6 +62,7 @@ export function ShapeEditorScreen({
 
   return (
     <StackScreen
+      busy={saving}
       title={t(draft.original ? "shape.edit" : "shape.new")}
       actions={
         <>
@@ -113,7 +116,15 @@ export function ShapeEditorScreen({
       }
     >
       <Page>
-        {field.error && <FieldError text={field.error} />}
+        <View style={styles.help}>
+          {field.error ? (
+            <FieldError text={field.error} />
+          ) : (
+            <Text variant="caption" tone="muted">
+              {t("shape.fretsHint")}
+            </Text>
+          )}
+        </View>
         <Neck frets={frets} setup={{ instrument, capo }} chord={chord} gripKey={gripKey} />
         <Panes first={<Suggestions draft={draft} />}>
           <SectionLabel>{t("name.label")}</SectionLabel>
@@ -139,4 +150,8 @@ export function ShapeEditorScreen({
   );
 }
 
-const styles = StyleSheet.create({ frets: { flexGrow: 1, flexShrink: 1, width: 200 } });
+const styles = StyleSheet.create({
+  // The error takes the hint's place, so that the board stays still while frets are typed.
+  help: { minHeight: 2 * TYPE.caption.lineHeight },
+  frets: { flexGrow: 1, flexShrink: 1, width: 200 },
+});

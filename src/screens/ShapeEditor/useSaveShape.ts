@@ -1,6 +1,5 @@
-import { useState } from "react";
 import { ask, tell } from "../../components/ui/overlays";
-import { useDiscardGuard } from "../../components/useDiscardGuard";
+import { useEditorExit } from "../../components/useEditorExit";
 import { useStores } from "../../hooks/useStores";
 import { useWords } from "../../hooks/useWords";
 import type { UserShape } from "../../lib/music/shape";
@@ -15,30 +14,30 @@ export function useSaveShape(
   draft: ShapeDraft,
   place: boolean,
   cardId: CardId | undefined,
-): () => void {
+): { saving: boolean; save(): void } {
   const { t, nameError, usedIn } = useWords();
   const { library, services } = useStores();
-  const leave = useDiscardGuard(draft.unsaved);
+  const { saving, saveAndLeave } = useEditorExit(draft.unsaved);
   const { original, chord, instrument } = draft;
-  // Fixed from the start, so that a double tap on Save makes one shape.
-  const [id] = useState(() => original?.id ?? services.stamp().id);
 
-  async function commit(shape: UserShape): Promise<void> {
-    if (!(await library.edit((state) => saveShape(state, shape)))) return;
-    // A separate edit, so that a full palette does not cost the user the shape.
-    if (place)
-      await library.editSong((song, { shapes }) =>
-        placeSaved(song, shape, { cardId, original }, shapes),
-      );
-    leave();
-  }
+  const commit = (shape: UserShape): Promise<void> =>
+    saveAndLeave(async () => {
+      if (!(await library.edit((state) => saveShape(state, shape)))) return false;
+      // A separate edit, so that a full palette does not cost the user the shape.
+      if (place)
+        await library.editSong((song, { shapes }) =>
+          placeSaved(song, shape, { cardId, original }, shapes),
+        );
+      return true;
+    });
 
-  return () => {
+  function save(): void {
     const name = tidyName(draft.name) || (chord ? chordName(chord, draft.gripKey) : "");
     const error = draft.notes === 0 ? t("shape.allMuted") : nameError(name);
     if (error) return tell({ text: error, warning: true });
 
     const stamp = services.stamp();
+    const id = original?.id ?? stamp.id;
     const shape: UserShape = {
       id,
       name,
@@ -67,5 +66,7 @@ export function useSaveShape(
         },
       ],
     });
-  };
+  }
+
+  return { saving, save };
 }

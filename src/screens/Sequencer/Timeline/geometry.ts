@@ -35,7 +35,7 @@ export function chartGeometry(meter: Meter, width: number): Geometry {
   const inner = width - 2 * SPACE.gutter;
   const leastBarWidth = Math.max(72, beatsPerBar(meter) * 22);
   const staveTicks =
-    ([16, 12, 8, 4].find((bars) => bars * leastBarWidth <= inner) ?? 2) * barTicks(meter);
+    ([16, 8, 4].find((bars) => bars * leastBarWidth <= inner) ?? 2) * barTicks(meter);
   const staveSize = HEIGHT.ruler + HEIGHT.chords + HEIGHT.patterns;
   return {
     rows: 0,
