@@ -152,3 +152,11 @@ test("search offers what the key lacks, browsing, and a new shape when nothing i
   await app.press("empty-new-shape");
   await expect(app.get("shape-name-input")).toHaveValue("Kirkincho");
 });
+
+test("a shape that is opened and saved untouched keeps its chord, whatever its name", async ({
+  app,
+}) => {
+  await openWithCard(app, ownShape("Am7 open", "00000", "C6"));
+  await app.press("open-search", "filter-mine", "result-menu", "menu-edit", "shape-save");
+  await expect(app.get("result")).toContainText("C6 · C E G A");
+});

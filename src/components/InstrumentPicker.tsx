@@ -6,6 +6,7 @@ import { Segmented } from "./ui/Segmented";
 
 interface Props {
   readonly value: Instrument;
+  readonly fills?: boolean;
   readonly onChange: (instrument: Instrument) => void;
 }
 
@@ -14,6 +15,7 @@ export function InstrumentPicker(props: Props): ReactNode {
   const { t } = useWords();
   return (
     <Segmented
+      fills
       label={t("setup.instrument")}
       options={INSTRUMENTS}
       labelOf={(instrument) => t(`instrument.${instrument}`)}

@@ -114,3 +114,13 @@ it("cancels with a stop before the start, which lets no frame through", async ()
   scheduler.play("charango", 1).cancel();
   expect(sources[0].stopTime).toBeLessThan(sources[0].startTime);
 });
+
+test("waking lasts until the stream runs, which on Android is after resume resolves", async () => {
+  const context = {
+    state: "suspended",
+    resume: async () => void setTimeout(() => (context.state = "running")),
+  };
+  const scheduler = createAudioScheduler(context, () => []);
+  await scheduler.wake();
+  expect(scheduler.isAwake()).toBe(true);
+});

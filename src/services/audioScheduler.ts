@@ -7,6 +7,7 @@ import type { BundledSample } from "./sampleBank";
 import type { Scheduler } from "./scheduler";
 
 const DECODERS = 6;
+const WAKE = { pollMs: 10, patienceMs: 500 };
 
 export function createAudioScheduler(
   context: AudioContext,
@@ -25,7 +26,17 @@ export function createAudioScheduler(
   return {
     now: () => context.currentTime,
     isAwake: () => context.state === "running",
-    wake: () => context.resume(),
+    async wake() {
+      await context.resume();
+      // Android resolves once it has asked its stream to start, a little before that runs.
+      for (
+        let waited = 0;
+        context.state !== "running" && waited < WAKE.patienceMs;
+        waited += WAKE.pollMs
+      ) {
+        await new Promise<void>((resolve) => setTimeout(resolve, WAKE.pollMs));
+      }
+    },
     sleep: () => context.suspend(),
     samplesOf: (id) => buffers.get(id)?.getChannelData(0),
 

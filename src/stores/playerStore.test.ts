@@ -323,3 +323,13 @@ describe("a suspended context", () => {
     expect([strokes(), ringing()]).toEqual(["down@0", []]);
   });
 });
+
+test("jumping to a bar while the song plays does not count in again", async () => {
+  const { library, player, scheduler } = await launchStores();
+  await library.editSong((song) => ({ ...song, countIn: 1 }));
+  player.playSong(0);
+  scheduler.advance(2);
+  player.playSong(2);
+  scheduler.advance(2);
+  expect(scheduler.sounded().map(({ sample }) => sample)).toEqual(["click-downbeat", "click-beat"]);
+});

@@ -49,6 +49,7 @@ export interface PlayerStore extends StoreApi<PlayerState> {
   hold(cardId: CardId): () => void;
   /** Loops a pattern. An edit of the one that is playing keeps the beat, and another starts at once. */
   preview(wish: GrooveWish): void;
+  /** After the count-in, unless the song is already playing. */
   playSong(fromBar: number): void;
   /** Cancels what is queued and lets the last chord ring. */
   stop(): void;
@@ -183,9 +184,10 @@ export function createPlayerStore(
 
     playSong: (fromBar) =>
       output.whenAwake(() => {
-        stop();
         const wish = takeWish();
-        take = startTake(wish, fromBar, wish.song.countIn, scheduler.now() + SONG_LEAD);
+        const countIn = activity() === "song" ? 0 : wish.song.countIn;
+        stop();
+        take = startTake(wish, fromBar, countIn, scheduler.now() + SONG_LEAD);
         transport.perform(takeScore(take), soon());
         store.setState({ activity: "song" });
       }),

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { type StyleProp, View, type ViewStyle } from "react-native";
+import { View } from "react-native";
 import { useViewport } from "../../hooks/useViewport";
 import { themed } from "../../themes/theme";
 import { RADIUS, SPACE, TOUCH } from "../../themes/tokens";
@@ -16,7 +16,8 @@ interface Props<T> {
   readonly detailOf?: (option: T) => string;
   /** Each option's test id is this, a hyphen and the option. */
   readonly testID: string;
-  readonly style?: StyleProp<ViewStyle>;
+  /** Shares out the full width. Not for use in a row, all of which it would take on a phone. */
+  readonly fills?: boolean;
 }
 
 export function Segmented<T extends string | number>({
@@ -27,12 +28,12 @@ export function Segmented<T extends string | number>({
   labelOf = String,
   detailOf,
   testID,
-  style,
+  fills,
 }: Props<T>): ReactNode {
   const styles = useStyles();
   const { narrow } = useViewport();
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+    <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => (
         <Touchable
           key={option}
@@ -40,7 +41,12 @@ export function Segmented<T extends string | number>({
           aria-checked={option === value}
           testID={`${testID}-${option}`}
           onPress={() => option !== value && onChange(option)}
-          style={[styles.segment, narrow && styles.snug, option === value && styles.selected]}
+          style={[
+            styles.segment,
+            fills && styles.filling,
+            narrow && styles.snug,
+            option === value && styles.selected,
+          ]}
         >
           <Text variant="control" tone={option === value ? "text" : "muted"} centered>
             {labelOf(option)}
@@ -59,7 +65,6 @@ export function Segmented<T extends string | number>({
 const useStyles = themed((colors) => ({
   track: { flexDirection: "row", borderRadius: RADIUS.card, backgroundColor: colors.fill },
   segment: {
-    flexGrow: 1,
     flexShrink: 1,
     minWidth: TOUCH,
     minHeight: TOUCH,
@@ -70,6 +75,7 @@ const useStyles = themed((colors) => ({
     borderWidth: 3,
     borderColor: colors.fill,
   },
+  filling: { flexGrow: 1 },
   snug: { paddingHorizontal: SPACE.tight },
   selected: { backgroundColor: colors.page, boxShadow: `inset 0 0 0 1px ${colors.control}` },
 }));

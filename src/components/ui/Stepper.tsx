@@ -43,7 +43,8 @@ export function Stepper({
     askText({
       title: label,
       initial: String(value),
-      inputMode: "decimal",
+      // The decimal keypad has no minus.
+      inputMode: range.min < 0 ? undefined : "decimal",
       errorOf(text) {
         const typed = readNumber(text);
         return typed !== null && typed === clamp(typed, range)

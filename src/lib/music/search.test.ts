@@ -170,3 +170,11 @@ test("no text breaks the search or lists a shape twice", () => {
     { numRuns: 500 },
   );
 });
+
+test("under a capo, a shape called Am is found by that name but is no exact Am", () => {
+  const found = find("Am", {
+    shapes: [ownShape("Am", "20000", "Am")],
+    setup: { ...CHARANGO, capo: 2 },
+  });
+  expect(found).toMatchObject({ top: grip("02313"), named: ["Am"] });
+});

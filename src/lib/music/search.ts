@@ -8,7 +8,7 @@ import type { Key } from "./key";
 import { MOST_NAMES, namesFor, nearestChords } from "./naming";
 import { type PitchClass, pitchesIn, type PitchSet, pitchSet } from "./pitch";
 import { CHORD_TYPES, PRINTED_QUALITIES } from "./quality";
-import { type Shape, soundingChord, type UserShape } from "./shape";
+import { type Shape, shapeShift, soundingChord, type UserShape } from "./shape";
 import { normalise } from "./typed/normalise";
 import { leadingNotes } from "./typed/noteNames";
 import { type ChordReading, readChord } from "./typed/readChord";
@@ -177,7 +177,13 @@ export function search(query: string, language: Language, catalogue: Catalogue):
     shapes.filter((shape) => !listed.has(shape) && listed.add(shape));
   return {
     reading,
-    exact: unlisted([...called, ...matches.exact]),
+    // A shape that is called "Am" is no exact match for Am under a capo that makes it Bm.
+    exact: unlisted([
+      ...called.filter(
+        (shape) => reading?.as !== "chord" || shapeShift(shape, catalogue.setup) === 0,
+      ),
+      ...matches.exact,
+    ]),
     otherwise: unlisted(matches.otherwise),
     named: unlisted(partly),
     related: unlisted(matches.related),

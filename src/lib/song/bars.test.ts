@@ -1,10 +1,11 @@
 import fc from "fast-check";
 import { anyArrangement, songWith, switchesOf, withPatterns } from "../../../test/arranging";
-import { lane, songIn } from "../../../test/songs";
+import { lane, preset, songIn } from "../../../test/songs";
 import { indices } from "../list";
 import { Refusal } from "../refusal";
 import { barTicks, METERS } from "../rhythm/meter";
 import { changeMeter, deleteBar, duplicateBars, insertBars, moveLoopEdge } from "./bars";
+import { placePattern } from "./sequence";
 import { chordAt, endOf, latestAt, loopOf } from "./timeline";
 
 /** Each bar's pattern, and the card at each of its ticks. */
@@ -128,4 +129,9 @@ describe("the loop", () => {
   ])("%s", (_, edited, start, end) => {
     expect(loopOf(edited)).toEqual({ start, end });
   });
+});
+
+test("deleting the last bar takes its ending along", () => {
+  const song = placePattern(songIn("Am", "Am C E7 Am"), preset("huayno-ending"), 72);
+  expect(deleteBar(song, 3).patternLane.map(({ pattern }) => pattern.id)).toEqual(["huayno-basic"]);
 });

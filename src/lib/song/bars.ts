@@ -57,11 +57,15 @@ export function insertBars(song: Song, bar: number, count = 1): Song {
 export function deleteBar(song: Song, bar: number): Song {
   const size = barTicks(song.meter);
   if (song.bars === 1) return clearChords(song, { start: 0, length: size });
+  // With no music after the bar, a switch in it would only lie in wait under the next chord written.
+  const isLast =
+    bar === song.bars - 1 && song.chordLane.every((event) => endOf(event) <= songTicks(song));
+  const patternLane = song.patternLane.filter(({ start }) => !isLast || start !== bar * size);
   const closeGap = (position: number, at: number, gap: number): number =>
     position > at ? Math.max(at, position - gap) : position;
   const { loop } = song;
   return {
-    ...retime(song, (tick) => closeGap(tick, bar * size, size)),
+    ...retime({ ...song, patternLane }, (tick) => closeGap(tick, bar * size, size)),
     bars: song.bars - 1,
     loop: validLoop(
       loop && { start: closeGap(loop.start, bar, 1), end: closeGap(loop.end, bar, 1) },

@@ -65,3 +65,13 @@ describe("Replace", () => {
     expect(replaceWithStandard(full, key("G")).cards).toHaveLength(24);
   });
 });
+
+test("Replace reuses a matching card that the sequence does not play", () => {
+  const shape = ownShape("Am agudo", "99878", "Am");
+  const song = revoice(songIn("Am"), 1, shape);
+  expect(titles(replaceWithStandard(song, key("G")), [shape]).slice(0, 3)).toEqual([
+    "G",
+    "Am agudo",
+    "Bm",
+  ]);
+});

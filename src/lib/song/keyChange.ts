@@ -20,7 +20,7 @@ export function standardCards(song: Song, key: Key): Card[] {
   const firstId = nextId(song.cards);
   const standard = standardChords(key).map(
     (chord, index) =>
-      played.find((card) => sameChord(chordOf(card), chord)) ??
+      [...played, ...song.cards].find((card) => sameChord(chordOf(card), chord)) ??
       chordCard(firstId + index, voicingOfChord(chord, song.setup)),
   );
   const kept = song.cards.filter(

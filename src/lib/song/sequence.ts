@@ -2,7 +2,7 @@ import { LIMITS } from "../limits";
 import { nextId } from "../list";
 import { Refusal } from "../refusal";
 import { barTicks, type Ticks } from "../rhythm/meter";
-import { type PatternRef, refOf } from "../rhythm/pattern";
+import { type PatternRef, refOf, samePattern } from "../rhythm/pattern";
 import type { CardId, ChordEvent, PatternEvent, Song, Span } from "./song";
 import { endOf, inTimeOrder, latestAt, within } from "./timeline";
 
@@ -65,6 +65,10 @@ export function movePatternEvent(song: Song, event: PatternEvent, start: Ticks):
   return placePattern(removePatternEvent(song, event.id), event.pattern, start);
 }
 
-export function isSequenceEmpty(song: Song): boolean {
-  return song.chordLane.length === 0 && song.patternLane.length === 0;
+/** The pattern that a first chord brought along does not count once that chord has gone again. */
+export function isSequenceEmpty({ chordLane, patternLane, activePattern }: Song): boolean {
+  return (
+    chordLane.length === 0 &&
+    patternLane.every(({ start, pattern }) => start === 0 && samePattern(pattern, activePattern))
+  );
 }

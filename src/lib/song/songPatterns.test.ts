@@ -78,3 +78,15 @@ test("only an empty song follows its pattern into a new meter", () => {
   const saved = savePattern({ songs, patterns: [own] }, redivide(own, { ...own, meter: "6/8" }));
   expect(saved.songs.map(({ meter }) => meter)).toEqual(["6/8", "2/4"]);
 });
+
+test("a song whose only chord was taken back follows the chosen pattern again", () => {
+  const song = choosePattern({ ...songIn("Am", "Am"), chordLane: [] }, preset("cueca-basic"));
+  expect(song).toMatchObject({ meter: "6/8", patternLane: [] });
+});
+
+test("a song keeps a rhythm when its opening pattern is deleted", () => {
+  const song = placePattern(songIn("Am", "Am C"), preset("tinku-basic"), 0);
+  expect(forgetPattern(song, preset("tinku-basic")).patternLane).toMatchObject([
+    { start: 0, pattern: DEFAULT_PATTERN },
+  ]);
+});

@@ -14,8 +14,10 @@ import type { Song } from "./song";
 
 /** Until something is sequenced, the song takes the meter of its pattern. */
 export function choosePattern(song: Song, pattern: Pattern): Song {
-  const meter = isSequenceEmpty(song) ? pattern.meter : song.meter;
-  return { ...song, activePattern: refOf(pattern), meter };
+  const activePattern = refOf(pattern);
+  return isSequenceEmpty(song)
+    ? { ...song, activePattern, meter: pattern.meter, patternLane: [] }
+    : { ...song, activePattern };
 }
 
 export function choosePatternAndTempo(song: Song, pattern: Pattern): Song {
@@ -43,10 +45,13 @@ export function usesPattern(song: Song, pattern: PatternRef): boolean {
   );
 }
 
-/** In the sequence, the pattern before it plays on. */
+/** In the sequence, the pattern before it plays on, or the default where none came before. */
 export function forgetPattern(song: Song, pattern: PatternRef): Song {
   if (!usesPattern(song, pattern)) return song;
-  const patternLane = song.patternLane.filter((event) => !samePattern(event.pattern, pattern));
+  const patternLane = song.patternLane.flatMap((event, index) => {
+    if (!samePattern(event.pattern, pattern)) return event;
+    return index === 0 ? { ...event, pattern: DEFAULT_PATTERN } : [];
+  });
   const rest = { ...withoutSlot(song, pattern), patternLane };
   return samePattern(song.activePattern, pattern)
     ? choosePattern(rest, patternAt(PRESETS, DEFAULT_PATTERN))

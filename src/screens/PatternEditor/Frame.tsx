@@ -60,6 +60,7 @@ export function Frame({ draft }: { readonly draft: Draft<Pattern> }): ReactNode 
       }
     >
       <Segmented
+        fills
         label={t("editor.grid.label")}
         options={GRIDS}
         value={pattern.grid}

@@ -31,7 +31,8 @@ export function StepGrid({ pattern, selected, onSelect, onOffset }: Props): Reac
   const beat = stepsPerBeat(pattern);
   const room = size?.width ?? 0;
   const columns = [bar, beat * 2, beat].find((count) => count * TOUCH <= room) ?? 6;
-  const width = Math.floor((room / columns) * 10) / 10;
+  // A phone rounds the measured room up to a pixel, but wraps by the exact one.
+  const width = Math.max(0, room - 0.5) / columns;
   const first = selected - (selected % bar);
 
   const sounding = useGrooveMark("step");

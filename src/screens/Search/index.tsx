@@ -19,7 +19,8 @@ import { type Filter, FILTERS } from "./useSections";
 export function SearchScreen(): ReactNode {
   const { t } = useWords();
   const { navigate } = useNavigation();
-  const { wide } = useViewport();
+  const { wide, short } = useViewport();
+  const inOneRow = wide || short;
   const [text, setText] = useState("");
   const [filter, setFilter] = useState<Filter>("all");
   const query = text.trim();
@@ -41,7 +42,7 @@ export function SearchScreen(): ReactNode {
       }
       controls={
         <>
-          <View style={wide && styles.field}>
+          <View style={inOneRow && styles.field}>
             <TextField
               label={t("palette.findChord")}
               placeholder={t("search.placeholder")}
@@ -66,6 +67,7 @@ export function SearchScreen(): ReactNode {
             />
           </View>
           <Segmented
+            fills={!inOneRow}
             label={t("search.filter.label")}
             options={FILTERS}
             value={filter}

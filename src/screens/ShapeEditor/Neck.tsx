@@ -110,7 +110,7 @@ export function Neck({ frets, setup, chord, gripKey }: Props): ReactNode {
 
   return (
     <View style={styles.neck}>
-      <View>{columns(PINNED)}</View>
+      <View style={styles.pinned}>{columns(PINNED)}</View>
       <View style={styles.nut} />
       <ScrollView
         ref={scroller}
@@ -129,6 +129,7 @@ export function Neck({ frets, setup, chord, gripKey }: Props): ReactNode {
 
 const useStyles = themed((colors) => ({
   neck: { flexDirection: "row", marginLeft: -SPACE.inset, marginRight: -SPACE.gutter },
+  pinned: { width: PINNED.length * TOUCH },
   nut: { width: 4, marginTop: NUMBERS_HEIGHT, backgroundColor: colors.muted },
   board: { flexDirection: "column", flexGrow: 1, paddingRight: SPACE.gutter },
   course: { flexDirection: "row", alignItems: "center" },

@@ -153,5 +153,5 @@ export function ShapeEditorScreen({
 const styles = StyleSheet.create({
   // The error takes the hint's place, so that the board stays still while frets are typed.
   help: { minHeight: 2 * TYPE.caption.lineHeight },
-  frets: { flexGrow: 1, flexShrink: 1, width: 200 },
+  frets: { flexShrink: 1, width: 250 },
 });

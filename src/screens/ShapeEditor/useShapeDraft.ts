@@ -66,7 +66,9 @@ export function useShapeDraft(params: Routes["ShapeEditor"]): ShapeDraft {
   const gripKey = transposeKey(key, -setup.capo);
   const notes = soundingSet(frets.value, withoutCapo(instrument));
   const names = namesFor(notes, gripKey);
-  const { name, chord } = settleLabel(label, names, language);
+  // A saved shape's chord was settled with its name, and stands for as long as that name does.
+  const settled = label.tapped || label.name === original?.name;
+  const { name, chord } = settleLabel({ ...label, tapped: settled }, names, language);
 
   return {
     original,

@@ -25,7 +25,7 @@ import { useReferenceNote } from "./useReferenceNote";
 export function TunerScreen(): ReactNode {
   const styles = useStyles();
   const { t } = useWords();
-  const { short } = useViewport();
+  const { short, wide } = useViewport();
   const { library, services } = useStores();
   const referenceHz = useLibrary(({ settings }) => settings.referenceHz);
   const [instrument, setInstrument] = useState(useSong("setup").setup.instrument);
@@ -43,7 +43,9 @@ export function TunerScreen(): ReactNode {
   return (
     <StackScreen
       title={t("tuner.title")}
-      controls={<InstrumentPicker value={instrument} onChange={setInstrument} />}
+      controls={
+        <InstrumentPicker fills={!wide && !short} value={instrument} onChange={setInstrument} />
+      }
     >
       <KeepAwake />
       <ScrollView

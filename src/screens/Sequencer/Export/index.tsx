@@ -60,6 +60,7 @@ export function ExportSheet({ onClose }: SheetProps): ReactNode {
     <Sheet title={t("export.title")} onClose={onClose}>
       <View style={[layout.stack, busy && layout.untouchable]}>
         <Segmented
+          fills
           label={t("export.format")}
           options={EXPORT_FORMATS}
           value={format}
@@ -69,6 +70,7 @@ export function ExportSheet({ onClose }: SheetProps): ReactNode {
           testID="export"
         />
         <Segmented
+          fills
           label={t("export.range")}
           options={RANGES}
           value={kind}
