@@ -211,5 +211,11 @@ test("a cueca is arranged from nothing, with a slip mended on the way", async ({
     app,
     "Am:1 E7:2 Am:3 F:4 G:5 C:6 F:7 G:8 C:9 D:10 C:11 E7:12 Am:13 A7:14 Dm:15 G:16 C:17",
   );
-  await expect(app.get("pattern-event")).toHaveText(["Cueca", "Cueca", "Cueca ending"]);
+  // At eight bars a row, each of the two patterns runs on into a second row.
+  await expect(app.get("pattern-event")).toHaveText([
+    "Cueca",
+    "Cueca",
+    "Cueca ending",
+    "Cueca ending",
+  ]);
 });

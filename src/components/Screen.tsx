@@ -42,7 +42,7 @@ function Header({ heading, controls, actions }: HeaderProps): ReactNode {
         {actions}
       </View>
       {!folded && controls && (
-        <View style={wide || short ? layout.row : layout.stack}>{controls}</View>
+        <View style={wide || short ? [layout.row, styles.apart] : layout.stack}>{controls}</View>
       )}
     </View>
   );
@@ -178,6 +178,7 @@ const useStyles = themed((colors) => ({
     borderColor: colors.outline,
   },
   heading: { flex: 1, minWidth: 96 },
+  apart: { justifyContent: "space-between" },
   tight: { gap: SPACE.tight },
   corner: { flexDirection: "row", marginRight: -SPACE.gap },
 }));
