@@ -47,7 +47,7 @@ export async function databaseFile(page, replacement?) {
 }
 
 /** A database file holding these records, written by the app's own repository. */
-export async function databaseWith(library) {
+async function databaseWith(library) {
   return (await sqliteWith(library)).raw.export();
 }
 

@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { useSong, useStores } from "../../hooks/useStores";
 import { useWords } from "../../hooks/useWords";
 import type { Pattern } from "../../lib/rhythm/pattern";
+import { openSong } from "../../lib/song/library";
 import { hasSlot, toggleSlot } from "../../lib/song/songPatterns";
 import { IconButton } from "../ui/Button";
 import type { GlyphProps } from "../ui/Icon";
@@ -43,8 +44,10 @@ export function PatternRow({
     selected && t("common.inUse"),
   ];
 
-  async function toggle(): Promise<void> {
-    if (await library.editSong((song) => toggleSlot(song, pattern))) {
+  function toggle(): void {
+    void library.editSong((song) => toggleSlot(song, pattern));
+    // Said at once, since after the save it could cover a warning about a later press.
+    if (hasSlot(openSong(library.getState()), pattern) !== slotted) {
       tell({ text: t(slotted ? "patterns.unslotted" : "patterns.slotted", { name }) });
     }
   }

@@ -19,9 +19,10 @@ const SIZES = {
 export function gridLayout(room: Size, size: Settings["diagramSize"]): GridLayout {
   const wanted = SIZES[size];
   // A tablet has the height for larger cards as well as more of them.
-  const scale = clamp(room.height / 560, { min: 1, max: 1.7 });
+  const wide = room.width > 700;
+  const scale = wide ? clamp(room.height / 330, { min: 1, max: 1.7 }) : 1;
   const columns = Math.max(
-    wanted.columns + (room.width > 700 ? 1 : 0),
+    wanted.columns + (wide ? 1 : 0),
     Math.round(room.width / (wanted.width * scale + SPACE.gap)),
   );
   const width = (room.width + SPACE.gap) / columns - SPACE.gap;
