@@ -1,6 +1,9 @@
+import { expect } from "@playwright/test";
+
 /** A point of an element, given as shares of its width and height. */
 export async function pointOf(locator, across = 0.5, down = 0.5) {
-  await locator.hover({ trial: true, force: true });
+  // A new card, or a sheet that is sliding in, starts out beyond the edge of the screen.
+  await expect(() => locator.hover({ trial: true, force: true })).toPass({ timeout: 15_000 });
   const box = await locator.boundingBox();
   return { x: box.x + box.width * across, y: box.y + box.height * down };
 }
